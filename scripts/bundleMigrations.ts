@@ -1,0 +1,9 @@
+// Copies the SQL in drizzle/ into a JSON module, because Drizzle's migrator needs node:fs.
+import { readMigrationFiles } from 'drizzle-orm/migrator';
+import { writeFileSync } from 'node:fs';
+
+const migrations = readMigrationFiles({ migrationsFolder: 'drizzle' }).map((migration) =>
+  migration.sql.map((statement) => statement.trim()),
+);
+
+writeFileSync('src/storage/migrations.json', `${JSON.stringify(migrations, null, 2)}\n`);

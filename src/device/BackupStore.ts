@@ -1,0 +1,3 @@
+export interface BackupStore {
+  deleteExportsBefore(cutoff: Date): Promise<void>;
+}
