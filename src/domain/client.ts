@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import {
-  allowBlank,
-  emailSchema,
   notesSchema,
+  optionalEmailSchema,
   optionalTextSchema,
   requiredTextSchema,
 } from './fieldSchemas';
@@ -11,7 +10,7 @@ import { extractDigits, normalizeSearchText } from './search';
 export const clientFormSchema = z.object({
   name: requiredTextSchema,
   phone: optionalTextSchema,
-  email: allowBlank(requiredTextSchema.pipe(emailSchema), null),
+  email: optionalEmailSchema,
   address: optionalTextSchema,
   notes: notesSchema,
 });

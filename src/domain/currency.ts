@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export interface Currency {
   /** The ISO 4217 code of a preset, or null for a custom symbol. */
   code: string | null;
@@ -28,3 +30,11 @@ export function resolveCurrency(code: string | null, symbol: string | null): Cur
   if (preset) return preset;
   return symbol ? { code: null, symbol, fractionDigits: 2 } : CURRENCY_PRESETS[0];
 }
+
+/** A symbol is removed from typed amounts, so it must not look like part of a number. */
+export const customCurrencyFormSchema = z.object({
+  symbol: z
+    .string()
+    .trim()
+    .regex(/^[^\d.,'’-]\D{0,4}$/, 'validation.currencySymbol'),
+});

@@ -38,6 +38,8 @@ export const emailSchema = z.email({
   error: 'validation.email',
 });
 
+export const optionalEmailSchema = allowBlank(lineSchema.pipe(emailSchema), null);
+
 /** The value of a picker that must be chosen. An empty picker holds null. */
 export const selectionSchema = z.string().nullable().pipe(z.string('validation.choose'));
 
@@ -48,7 +50,7 @@ function createNumberSchema(
 ): z.ZodType<number, string> {
   return requiredTextSchema.transform((text, context) => {
     const result = parse(text);
-    if (result.ok && result.value <= maxValue) return result.value;
+    if (result.ok && Math.abs(result.value) <= maxValue) return result.value;
     context.addIssue(`validation.${kind}.${result.ok ? 'tooLarge' : result.error}`);
     return z.NEVER;
   });
@@ -65,6 +67,16 @@ export function createMoneySchema({ locale, currency }: NumberLocale): z.ZodType
 /** Parses a required quantity of 0 or more into millionths. */
 export function createQuantitySchema(locale: string): z.ZodType<number, string> {
   return createNumberSchema('quantity', (text) => parseQuantity(text, locale), MAX_QUANTITY_MICRO);
+}
+
+/** Like `createQuantitySchema`, but accepts a minus sign, because a stock can be negative. */
+export function createSignedQuantitySchema(locale: string): z.ZodType<number, string> {
+  function parseSigned(text: string): ParseResult {
+    const unsignedText = text.replace(/^[-−]/, '');
+    const result = parseQuantity(unsignedText, locale);
+    return result.ok && unsignedText !== text ? { ok: true, value: -result.value } : result;
+  }
+  return createNumberSchema('quantity', parseSigned, MAX_QUANTITY_MICRO);
 }
 
 export function requirePositive(schema: z.ZodType<number, string>): z.ZodType<number, string> {

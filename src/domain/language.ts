@@ -16,3 +16,17 @@ export function buildLocaleTag(language: Language, regionCode: string | null): s
   const languageTag = language === 'zh' ? 'zh-Hans' : language;
   return regionCode ? `${languageTag}-${regionCode}` : languageTag;
 }
+
+/** Each language in its own script, so that a user can find theirs from any other. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  zh: '简体中文',
+  fr: 'Français',
+  hi: 'हिन्दी',
+  id: 'Bahasa Indonesia',
+  ja: '日本語',
+  ko: '한국어',
+  ms: 'Bahasa Melayu',
+  es: 'Español',
+  vi: 'Tiếng Việt',
+};

@@ -48,3 +48,5 @@ export interface Lookup {
   builtInKey: BuiltInKey | null;
   archived: boolean;
 }
+
+export type LookupReference = Pick<Lookup, 'kind' | 'id'>;

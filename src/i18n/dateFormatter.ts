@@ -1,4 +1,10 @@
-import type { LocalDate, LocalDateTime, LocalTime, YearMonth } from '../domain/dates';
+import {
+  getYear,
+  type LocalDate,
+  type LocalDateTime,
+  type LocalTime,
+  type YearMonth,
+} from '../domain/dates';
 
 const DATE_STYLES = {
   /** 12 Oct 2027 */
@@ -7,6 +13,8 @@ const DATE_STYLES = {
   dayMonth: { day: 'numeric', month: 'short' },
   /** Tue 12 Oct */
   weekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  /** T */
+  weekdayNarrow: { weekday: 'narrow' },
   /** October 2027 */
   monthYear: { month: 'long', year: 'numeric' },
   /** October */
@@ -27,6 +35,8 @@ export interface DateFormatter {
   formatDate(date: LocalDate | YearMonth, style?: DateStyle): string;
   /** Uses `style` for a date in the current year, and the full date for any other. */
   formatShortDate(date: LocalDate, style?: 'dayMonth' | 'weekday'): string;
+  /** Like `formatShortDate`, followed by the time if there is one. */
+  formatSchedule(date: LocalDate, time: LocalTime | null, style?: 'dayMonth' | 'weekday'): string;
   formatTime(time: LocalTime): string;
   formatDateTime(dateTime: LocalDateTime): string;
 }
@@ -53,11 +63,20 @@ export function createDateFormatter({ locale, uses24HourClock, today }: DateLoca
     return format.format(new Date(isoText));
   }
 
+  function formatShortDate(date: LocalDate, style: DateStyle = 'dayMonth'): string {
+    return formatWallClock(date, getYear(date) === getYear(today) ? style : 'full');
+  }
+
+  function formatTime(time: LocalTime): string {
+    return formatWallClock(`${today}T${time}:00Z`, 'time');
+  }
+
   return {
     formatDate: (date, style = 'full') => formatWallClock(date, style),
-    formatShortDate: (date, style = 'dayMonth') =>
-      formatWallClock(date, date.startsWith(today.slice(0, 4)) ? style : 'full'),
-    formatTime: (time) => formatWallClock(`${today}T${time}:00Z`, 'time'),
+    formatShortDate,
+    formatSchedule: (date, time, style) =>
+      formatShortDate(date, style) + (time ? `, ${formatTime(time)}` : ''),
+    formatTime,
     formatDateTime: (dateTime) => formatWallClock(`${dateTime}:00Z`, 'dateTime'),
   };
 }

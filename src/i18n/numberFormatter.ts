@@ -1,13 +1,20 @@
 import type { TFunction } from 'i18next';
+import type { CostBasis } from '../domain/cost';
 import type { NumberLocale } from '../domain/fieldSchemas';
 import { MINOR_PER_MAJOR } from '../domain/money';
 import { MICRO_PER_UNIT, type Unit } from '../domain/quantity';
+import type { UsageAmount } from '../domain/usage';
 
 export interface NumberFormatter {
   formatNumber(value: number): string;
   formatMoney(amountMinor: number): string;
-  /** Formats a cost per unit, which can be a fraction of a hundredth: `$0.321`. */
-  formatUnitCost(costMinor: number): string;
+  /** Formats the cost of one unit, which can be a fraction of a hundredth: `$0.321 per fl oz`. */
+  formatUnitCost(basis: CostBasis, unit: Unit): string;
+  /** Returns text such as `0.8 fl oz per gal`, or null if there is no rate. */
+  formatMixRate(
+    rate: Pick<UsageAmount, 'mixRateMicro' | 'mixRateUnit'>,
+    volumeUnit: Unit,
+  ): string | null;
   formatQuantity(quantityMicro: number, unit: Unit): string;
   /** Returns the exact text for an edit field, without grouping or symbol. */
   formatMoneyInput(amountMinor: number): string;
@@ -56,6 +63,10 @@ export function createNumberFormatter(
     return sign + digits + NO_BREAK_SPACE + unitLabel;
   }
 
+  function formatPerUnit(amount: string, unit: Unit): string {
+    return t('units.per', { amount, unit: t(`units.${unit}`) });
+  }
+
   function formatMoneyInput(amountMinor: number): string {
     const hasDecimals = fractionDigits > 0 || amountMinor % MINOR_PER_MAJOR !== 0;
     return (hasDecimals ? hundredthsFormat : exactFormat).format(amountMinor / MINOR_PER_MAJOR);
@@ -64,7 +75,15 @@ export function createNumberFormatter(
   return {
     formatNumber: (value) => roundedFormat.format(value),
     formatMoney: (amountMinor) => formatAmount(amountMinor, moneyFormat),
-    formatUnitCost: (costMinor) => formatAmount(costMinor, unitCostFormat),
+    formatUnitCost: ({ costMinor, costQuantityMicro }, unit) =>
+      formatPerUnit(
+        formatAmount((costMinor * MICRO_PER_UNIT) / costQuantityMicro, unitCostFormat),
+        unit,
+      ),
+    formatMixRate: ({ mixRateMicro, mixRateUnit }, volumeUnit) =>
+      mixRateMicro && mixRateUnit
+        ? formatPerUnit(formatQuantity(mixRateMicro, mixRateUnit), volumeUnit)
+        : null,
     formatQuantity,
     formatMoneyInput,
     formatQuantityInput: (quantityMicro) => exactFormat.format(quantityMicro / MICRO_PER_UNIT),
