@@ -14,8 +14,8 @@ CREATE TABLE `chemicals` (
 	`reentryTime` text,
 	`defaultMethod` text,
 	`mixRateMicro` integer,
-	`mixRateUnit` text,
-	`mixVolumeUnit` text,
+	`mixRateUnit` text NOT NULL,
+	`mixVolumeUnit` text NOT NULL,
 	`archived` integer DEFAULT false NOT NULL,
 	`isSample` integer DEFAULT false NOT NULL,
 	`searchText` text NOT NULL,
@@ -200,7 +200,7 @@ CREATE TABLE `jobPhotos` (
 	`kind` text NOT NULL,
 	`filePath` text NOT NULL,
 	`takenAt` text NOT NULL,
-	FOREIGN KEY (`jobId`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`jobId`) REFERENCES `jobs`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "photoKind" CHECK("jobPhotos"."kind" in ('before', 'after'))
 );
 --> statement-breakpoint

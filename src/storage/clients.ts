@@ -1,8 +1,7 @@
 import { and, count, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
-import { OPEN_JOB_STATUSES } from '../domain/enums';
 import { getPhoneQueryDigits } from '../domain/search';
 import type { Db } from './database';
-import { containsText, isJobUnpaid, jobBalanceMinor, sumOrZero } from './expressions';
+import { containsText, isJobOpen, isJobUnpaid, jobBalanceMinor, sumOrZero } from './expressions';
 import { buildPage, PAGE_SIZE, type Page } from './paging';
 import { hasRow } from './rows';
 import { clients, jobs, type Client } from './schema';
@@ -33,10 +32,7 @@ export async function listClients(
   filter: ClientFilter,
   cursor: ClientCursor | null,
 ): Promise<Page<ClientSummary, ClientCursor>> {
-  const openJobClientIds = db
-    .select({ id: jobs.clientId })
-    .from(jobs)
-    .where(inArray(jobs.status, OPEN_JOB_STATUSES));
+  const openJobClientIds = db.select({ id: jobs.clientId }).from(jobs).where(isJobOpen);
   const rows = await db
     .select({
       id: clients.id,

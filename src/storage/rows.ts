@@ -1,5 +1,5 @@
 // Single-table operations that every resource shares.
-import { eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { requireRecord } from '../domain/errors';
 import type { Db } from './database';
@@ -32,6 +32,19 @@ export async function hasRow(db: Db, table: SQLiteTable, condition?: SQL): Promi
     .where(condition)
     .limit(1);
   return rows.length > 0;
+}
+
+export async function sumRows(
+  db: Db,
+  table: SQLiteTable,
+  value: SQLWrapper,
+  condition?: SQL,
+): Promise<number> {
+  const [row] = await db
+    .select({ total: sql<number | null>`sum(${value})` })
+    .from(table)
+    .where(condition);
+  return row?.total ?? 0;
 }
 
 /**

@@ -26,8 +26,8 @@ export const chemicals = sqliteTable(
     defaultMethod: text({ enum: APPLICATION_METHODS }),
     /** The default mix rate: `mixRateMicro` of `mixRateUnit` per one `mixVolumeUnit`. */
     mixRateMicro: integer(),
-    mixRateUnit: text({ enum: UNITS }),
-    mixVolumeUnit: text({ enum: UNITS }),
+    mixRateUnit: text({ enum: UNITS }).notNull(),
+    mixVolumeUnit: text({ enum: UNITS }).notNull(),
     archived: integer({ mode: 'boolean' }).notNull().default(false),
     isSample: integer({ mode: 'boolean' }).notNull().default(false),
     /** The normalized name. */

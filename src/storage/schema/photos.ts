@@ -9,7 +9,7 @@ export const jobPhotos = sqliteTable(
     id: text().primaryKey(),
     jobId: text()
       .notNull()
-      .references(() => jobs.id),
+      .references(() => jobs.id, { onDelete: 'cascade' }),
     kind: text({ enum: PHOTO_KINDS }).notNull(),
     /** A file name, relative to `settings.photoDirectory`. */
     filePath: text().notNull().unique(),
