@@ -1,5 +1,5 @@
 import { calculateLineCost } from '../../src/domain/cost';
-import { toMicro } from '../support/seed';
+import { toMicro } from '../../src/domain/quantity';
 
 test.each([
   [2, 4108, 128, 64],

@@ -1,25 +1,30 @@
-// Inserts rows directly, so that a test can start from any valid state.
+// Builds rows for tests. Jobs are inserted directly, so that a test can start from any state.
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { ClientInput } from '../../src/domain/client';
 import { requireRecord } from '../../src/domain/errors';
+import type { ExpenseInput } from '../../src/domain/expense';
+import type { JobInput } from '../../src/domain/job';
 import type { BuiltInKey } from '../../src/domain/lookups';
-import { MICRO_PER_UNIT } from '../../src/domain/quantity';
+import { toMicro } from '../../src/domain/quantity';
 import { normalizeSearchText } from '../../src/domain/search';
+import type { UsageInput } from '../../src/domain/usage';
 import { createClient } from '../../src/services/clients';
 import { getTimestamp, getToday, type ServiceContext } from '../../src/services/context';
+import { createExpense } from '../../src/services/expenses';
+import { recordPayment } from '../../src/services/payments';
+import { signReport } from '../../src/services/signatures';
+import { addUsages } from '../../src/services/usages';
 import { listLookups } from '../../src/storage/lookups';
 import { getRow, insertRow } from '../../src/storage/rows';
 import {
   chemicals,
+  chemicalUsages,
   jobs,
+  payments,
   stockAdjustments,
   type Chemical,
   type Job,
 } from '../../src/storage/schema';
-
-export function toMicro(quantity: number) {
-  return Math.round(quantity * MICRO_PER_UNIT);
-}
 
 export function readRows<T extends SQLiteTable>(
   context: ServiceContext,
@@ -77,6 +82,8 @@ export function seedChemical(context: ServiceContext, overrides: Partial<Chemica
       id,
       name,
       unit: 'L',
+      mixRateUnit: overrides.unit ?? 'L',
+      mixVolumeUnit: 'L',
       stockMicro,
       fullStockMicro: stockMicro,
       lowThresholdMicro: toMicro(2),
@@ -94,4 +101,89 @@ export function seedChemical(context: ServiceContext, overrides: Partial<Chemica
     });
     return getRow(db, chemicals, id);
   });
+}
+
+export function buildUsageInput(
+  chemical: Chemical,
+  quantity: number,
+  overrides: Partial<UsageInput> = {},
+): UsageInput {
+  return {
+    chemicalId: chemical.id,
+    enteredMicro: toMicro(quantity),
+    enteredUnit: chemical.unit,
+    mixRateMicro: null,
+    mixRateUnit: null,
+    method: null,
+    areasTreated: null,
+    targetPestTypeId: null,
+    lotNumber: null,
+    ...overrides,
+  };
+}
+
+export async function seedUsage(
+  context: ServiceContext,
+  job: Job,
+  chemical: Chemical,
+  quantity: number,
+  overrides: Partial<UsageInput> = {},
+) {
+  await addUsages(context, job.id, [buildUsageInput(chemical, quantity, overrides)]);
+  return requireRecord((await readRows(context, chemicalUsages)).at(-1), 'new usage');
+}
+
+export async function seedExpense(context: ServiceContext, overrides: Partial<ExpenseInput> = {}) {
+  const categoryId = await getBuiltInId(context, 'fuel');
+  await createExpense(context, {
+    date: getToday(context),
+    categoryId,
+    amountMinor: 5000,
+    note: null,
+    ...overrides,
+  });
+}
+
+export async function seedPayment(
+  context: ServiceContext,
+  job: Job,
+  amountMinor: number,
+  date = getToday(context),
+) {
+  await recordPayment(context, job.id, { amountMinor, date, method: 'cash' });
+  return requireRecord((await readRows(context, payments)).at(-1), 'new payment');
+}
+
+export function seedSignature(context: ServiceContext, job: Job) {
+  return signReport(context, job.id, { signerName: 'Ana Ruiz', pathData: 'M10 10L200 120' });
+}
+
+export function readJob(context: ServiceContext, jobId: string) {
+  return context.database.runQuery((db) => getRow(db, jobs, jobId));
+}
+
+/** Returns what the job form would submit for `job` after `changes`. */
+export function buildJobInput(job: Job, changes: Partial<JobInput> = {}): JobInput {
+  const {
+    clientId,
+    pestTypeId,
+    serviceTypeId,
+    scheduledDate,
+    scheduledTime,
+    location,
+    priceMinor,
+    notes,
+  } = job;
+  return {
+    clientId,
+    pestTypeId,
+    serviceTypeId,
+    scheduledDate,
+    scheduledTime,
+    location,
+    priceMinor,
+    notes,
+    repeat: null,
+    ...changes,
+  };
 }
