@@ -10,6 +10,7 @@ import { insertRow, insertRows } from '../storage/rows';
 import { settings } from '../storage/schema';
 import { findSettings } from '../storage/settings';
 import type { ServiceContext } from './context';
+import { buildBuiltInRow } from './lookups';
 
 async function insertFirstLaunchRows(context: ServiceContext, db: Db): Promise<void> {
   const deviceLocale = context.getDeviceLocale();
@@ -24,11 +25,7 @@ async function insertFirstLaunchRows(context: ServiceContext, db: Db): Promise<v
     photoDirectory: context.createId(),
   });
   for (const kind of LOOKUP_KINDS) {
-    const rows = BUILT_IN_KEYS[kind].map((builtInKey) => ({
-      id: context.createId(),
-      name: context.i18n.t(`builtIn.${builtInKey}`, { lng: 'en' }),
-      builtInKey,
-    }));
+    const rows = BUILT_IN_KEYS[kind].map((builtInKey) => buildBuiltInRow(context, builtInKey));
     await insertRows(db, LOOKUP_TABLES[kind], rows);
   }
 }
