@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import { toYearMonth, type LocalDate } from '../../domain/dates';
+import { useFormatter } from '../../providers/RuntimeProvider';
+import { Calendar } from '../controls/Calendar';
+import { Sheet } from './Sheet';
+
+interface DateSheetProps {
+  title: string;
+  value: LocalDate | null;
+  minDate?: LocalDate;
+  onSelect: (date: LocalDate) => unknown;
+  onClose: () => void;
+}
+
+export function DateSheet({
+  title,
+  value,
+  minDate,
+  onSelect,
+  onClose,
+}: DateSheetProps): ReactElement {
+  const { today } = useFormatter();
+  const [month, setMonth] = useState(toYearMonth(value ?? today));
+
+  function selectDate(date: LocalDate): unknown {
+    onClose();
+    return onSelect(date);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Calendar
+        month={month}
+        onMonthChange={setMonth}
+        selectedDate={value}
+        minDate={minDate}
+        onSelect={selectDate}
+        hasFixedHeight
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
+import { useTheme } from 'styled-components/native';
+import { RADIUS, SPACING } from '../../theme/metrics';
+import { Button } from '../controls/Button';
+import { Column } from '../Stack';
+import { Text } from '../Text';
+import { useModalLayer } from './modalStack';
+import type { DialogOptions } from './useOverlays';
+
+const styles = StyleSheet.create({
+  frame: { maxHeight: '90%', margin: SPACING.xl, borderRadius: RADIUS.sheet },
+  content: { gap: SPACING.xl, padding: SPACING.xl },
+});
+
+export function Dialog<Value>({
+  title,
+  message,
+  choices,
+  dismissLabel,
+  onClose,
+}: DialogOptions<Value> & { onClose: (value: Value | null) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const dismissDialog = (): void => onClose(null);
+  useModalLayer(dismissDialog);
+
+  return (
+    <Modal
+      visible
+      onDismiss={dismissDialog}
+      overlayAccessibilityLabel={t('common.close')}
+      contentContainerStyle={[styles.frame, { backgroundColor: colors.surface }]}
+    >
+      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+        <Column gap="sm">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text color="textMuted">{message}</Text>
+        </Column>
+        <Column gap="sm">
+          {choices.map(({ value, label, variant }) => (
+            <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
+          ))}
+          <Button
+            variant="neutral"
+            label={dismissLabel ?? t('common.cancel')}
+            onPress={dismissDialog}
+          />
+        </Column>
+      </ScrollView>
+    </Modal>
+  );
+}
