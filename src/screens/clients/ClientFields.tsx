@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextField } from '../../components/form/TextField';
+import { useSchemaForm, type SchemaForm } from '../../components/form/useSchemaForm';
+import { clientFormSchema, type ClientFormValues, type ClientInput } from '../../domain/client';
+import { mapKeys } from '../../domain/collections';
+
+type ClientForm = SchemaForm<ClientFormValues, ClientInput>;
+
+export function useClientForm(client: Partial<ClientInput> = {}): ClientForm {
+  return useSchemaForm(
+    clientFormSchema,
+    mapKeys(clientFormSchema.keyof().options, (field) => client[field] ?? ''),
+  );
+}
+
+export function ClientFields({ form: { control } }: { form: ClientForm }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <TextField control={control} name="phone" label={t('contact.phone')} inputMode="tel" />
+      <TextField
+        control={control}
+        name="email"
+        label={t('contact.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="address"
+        label={t('contact.address')}
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="notes"
+        label={t('common.notes')}
+        hint={t('clients.notesHint')}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
+import { GroupedList } from '../../components/GroupedList';
+import { Button } from '../../components/controls/Button';
+import { FilterChips } from '../../components/controls/Chips';
+import { Fab } from '../../components/controls/Fab';
+import { SearchField } from '../../components/controls/SearchField';
+import { ListRow } from '../../components/ListRow';
+import { ListHeader } from '../../components/PagedList';
+import { Screen, ScrollBody } from '../../components/Screen';
+import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
+import { Text } from '../../components/Text';
+import { useClientList, useHasClients } from '../../hooks/clients';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { ClientFilter } from '../../storage/clients';
+
+const NO_FILTER: ClientFilter = { query: '', hasOpenJobs: false };
+
+function ClientList(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const clientList = useClientList(filter);
+
+  return (
+    <GroupedList
+      query={clientList}
+      keyExtractor={(client) => client.id}
+      header={
+        <ListHeader>
+          <SearchField
+            placeholder={t('clients.search')}
+            value={filter.query}
+            onChange={(query) => setFilter({ ...filter, query })}
+          />
+          <FilterChips
+            options={[
+              { value: false, label: t('common.all') },
+              { value: true, label: t('clients.hasOpenJobs') },
+            ]}
+            value={filter.hasOpenJobs}
+            onChange={(hasOpenJobs) => setFilter({ ...filter, hasOpenJobs })}
+          />
+        </ListHeader>
+      }
+      emptyState={<NoMatchState onClear={() => setFilter(NO_FILTER)} />}
+      renderRow={(client) => (
+        <ListRow
+          leading={<Avatar name={client.name} />}
+          title={client.name}
+          subtitle={client.phone}
+          trailing={
+            <Text variant="caption" color="textMuted" isNumeric>
+              {t('common.jobCount', { count: client.jobCount })}
+            </Text>
+          }
+          onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
+        />
+      )}
+    />
+  );
+}
+
+export function ClientsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isEmpty = useHasClients().data === false;
+  const openNewClient = (): void => navigation.navigate('NewClient');
+
+  return (
+    <Screen title={t('tabs.clients')} isTab>
+      {isEmpty ? (
+        <ScrollBody>
+          <EmptyState
+            icon="people-outline"
+            title={t('clients.emptyTitle')}
+            message={t('clients.emptyMessage')}
+          >
+            <Button label={t('clients.new')} onPress={openNewClient} />
+          </EmptyState>
+        </ScrollBody>
+      ) : (
+        <>
+          <ClientList />
+          <Fab label={t('clients.new')} onPress={openNewClient} />
+        </>
+      )}
+    </Screen>
+  );
+}
