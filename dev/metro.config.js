@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = ['dev', 'src', 'assets', 'node_modules'].map((directory) =>
+  path.resolve(__dirname, '..', directory),
+);
+// expo-sqlite runs as WebAssembly in a browser.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;
