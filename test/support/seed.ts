@@ -3,7 +3,6 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { ClientInput } from '../../src/domain/client';
 import { requireRecord } from '../../src/domain/errors';
 import type { ExpenseInput } from '../../src/domain/expense';
-import type { JobInput } from '../../src/domain/job';
 import type { BuiltInKey } from '../../src/domain/lookups';
 import { toMicro } from '../../src/domain/quantity';
 import { normalizeSearchText } from '../../src/domain/search';
@@ -156,34 +155,4 @@ export async function seedPayment(
 
 export function seedSignature(context: ServiceContext, job: Job) {
   return signReport(context, job.id, { signerName: 'Ana Ruiz', pathData: 'M10 10L200 120' });
-}
-
-export function readJob(context: ServiceContext, jobId: string) {
-  return context.database.runQuery((db) => getRow(db, jobs, jobId));
-}
-
-/** Returns what the job form would submit for `job` after `changes`. */
-export function buildJobInput(job: Job, changes: Partial<JobInput> = {}): JobInput {
-  const {
-    clientId,
-    pestTypeId,
-    serviceTypeId,
-    scheduledDate,
-    scheduledTime,
-    location,
-    priceMinor,
-    notes,
-  } = job;
-  return {
-    clientId,
-    pestTypeId,
-    serviceTypeId,
-    scheduledDate,
-    scheduledTime,
-    location,
-    priceMinor,
-    notes,
-    repeat: null,
-    ...changes,
-  };
 }
