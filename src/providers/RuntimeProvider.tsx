@@ -19,30 +19,30 @@ const RuntimeContext = createContext<Runtime | null>(null);
 
 /** Moves `formatter.today` at midnight and when the app returns to the foreground. */
 function useDateRefresh(runtime: Runtime): void {
-  const today = useStore(runtime.store, (state) => state.formatter.today);
-
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const scheduleRefresh = (): void => {
+
+    function scheduleMidnightRefresh(): void {
       const now = dayjs(runtime.context.clock.getNow());
       clearTimeout(timer);
-      timer = setTimeout(
-        () => void refreshAppState(runtime),
-        now.endOf('day').diff(now) + MIDNIGHT_MARGIN_MS,
-      );
-    };
-    scheduleRefresh();
-    const subscription = NativeAppState.addEventListener('change', (state) => {
-      if (state !== 'active') return;
-      // Timers pause in the background, and the time zone may have changed.
-      scheduleRefresh();
+      timer = setTimeout(refreshDate, now.endOf('day').diff(now) + MIDNIGHT_MARGIN_MS);
+    }
+
+    function refreshDate(): void {
+      scheduleMidnightRefresh();
       void refreshAppState(runtime);
+    }
+
+    scheduleMidnightRefresh();
+    // Timers pause in the background, and the time zone may change there.
+    const subscription = NativeAppState.addEventListener('change', (state) => {
+      if (state === 'active') refreshDate();
     });
     return () => {
       clearTimeout(timer);
       subscription.remove();
     };
-  }, [runtime, today]);
+  }, [runtime]);
 }
 
 export function RuntimeProvider({
