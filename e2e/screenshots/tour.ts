@@ -1,3 +1,4 @@
+import type { TestInfo } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { selectLanguage } from '../../src/domain/language';
 import { createI18n } from '../../src/i18n/createI18n';
@@ -12,6 +13,10 @@ interface TourFixtures {
   openSampleApp: (parameters?: Record<string, string>) => Promise<void>;
   /** Saves the screen, then `scrollCount` more views further down it. */
   captureScreen: (name: string, scrollCount?: number) => Promise<void>;
+}
+
+export function getOutputPath(testInfo: TestInfo, fileName: string) {
+  return `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${fileName}`;
 }
 
 export const tour = appTest.extend<TourFixtures>({
@@ -39,7 +44,7 @@ export const tour = appTest.extend<TourFixtures>({
         }
         await page.waitForTimeout(SETTLE_DELAY_MS);
         await page.screenshot({
-          path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}-${index + 1}.png`,
+          path: getOutputPath(testInfo, `${name}-${index + 1}.png`),
         });
       }
     });

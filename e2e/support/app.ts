@@ -66,6 +66,14 @@ export class AppDriver {
     await this.page.mouse.up();
   }
 
+  async takePhotos(shutterName: string, photoCount: number) {
+    for (let count = 1; count <= photoCount; count++) {
+      await this.tap(shutterName);
+      await expect(this.getText(String(count))).toBeVisible();
+      await expect(this.getControl(shutterName)).toHaveAttribute('aria-busy', 'false');
+    }
+  }
+
   async tapAndDownload(name: Name) {
     const download = this.page.waitForEvent('download', { timeout: 120_000 });
     await this.tap(name);

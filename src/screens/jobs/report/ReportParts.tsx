@@ -146,6 +146,9 @@ export function SignatureBlock({ signature }: { signature: JobSignature | null }
   const { formatDateTime } = useFormatter();
   return (
     <Column gap="xs">
+      <Text role="heading" variant="bodyStrong" color="primary">
+        {t('signature.title')}
+      </Text>
       <Text variant="caption" color="textMuted">
         {t('signature.statement')}
       </Text>

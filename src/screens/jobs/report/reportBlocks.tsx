@@ -115,7 +115,15 @@ export function buildReportBlocks(
     ...buildSection(t('fields.recommendations'), buildTextBlocks(observations?.recommendations)),
     ...buildSection(t('serviceReport.beforePhotos'), buildPhotoBlocks(photos, 'before')),
     ...buildSection(t('serviceReport.afterPhotos'), buildPhotoBlocks(photos, 'after')),
-    { heading: t('serviceReport.charges'), content: <ChargeSummary job={job} /> },
-    { heading: t('signature.title'), content: <SignatureBlock signature={signature} /> },
+    // One block, so that a signature never stands on a page by itself.
+    {
+      heading: t('serviceReport.charges'),
+      content: (
+        <Column gap="lg">
+          <ChargeSummary job={job} />
+          <SignatureBlock signature={signature} />
+        </Column>
+      ),
+    },
   ];
 }
