@@ -153,7 +153,7 @@ CREATE INDEX `jobsBySchedule` ON `jobs` (`sortKey`,`status`,`clientId`,`searchTe
 CREATE INDEX `jobsByStatus` ON `jobs` (`status`,`sortKey`,`clientId`,`searchText`);--> statement-breakpoint
 CREATE INDEX `jobsByClient` ON `jobs` (`clientId`,`sortKey`);--> statement-breakpoint
 CREATE INDEX `jobsByCompletion` ON `jobs` (`completedDate`,`priceMinor`,`clientId`,`pestTypeId`,`serviceTypeId`,`id`);--> statement-breakpoint
-CREATE INDEX `jobsUnpaid` ON `jobs` (`sortKey`) WHERE status = 'completed' and paidMinor < priceMinor;--> statement-breakpoint
+CREATE INDEX `jobsUnpaid` ON `jobs` (`status`,`sortKey`,`clientId`,`completedDate`,`priceMinor`,`paidMinor`) WHERE paidMinor < priceMinor;--> statement-breakpoint
 CREATE UNIQUE INDEX `jobsBySeries` ON `jobs` (`seriesId`,`occurrenceIndex`);--> statement-breakpoint
 CREATE TABLE `expenseCategories` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -5,7 +5,7 @@ import { OPEN_JOB_STATUSES } from '../domain/enums';
 import { normalizeSearchText } from '../domain/search';
 import { jobs } from './schema';
 
-/** Only a completed job can owe. The status is a literal so that SQLite uses `jobsUnpaid`. */
+/** Only a completed job can owe. */
 export const isJobUnpaid = sql`${jobs.status} = 'completed' and ${jobs.paidMinor} < ${jobs.priceMinor}`;
 
 export const jobBalanceMinor = sql<number>`${jobs.priceMinor} - ${jobs.paidMinor}`;

@@ -119,19 +119,22 @@ export async function listJobs(
 
   for (const { name, condition, isDescending } of sections.slice(startIndex)) {
     const isBeyond = isDescending ? lt : gt;
+    const isBeyondCursor =
+      name === cursor?.section ? isBeyond(jobs.sortKey, cursor.sortKey) : undefined;
+    const order = isDescending ? desc(jobs.sortKey) : asc(jobs.sortKey);
+    // The subquery reads only an index, so only the rows of this page are loaded and joined.
+    const pageRowIds = db
+      .select({ rowId: sql`rowid` })
+      .from(jobs)
+      .where(and(isBeyondCursor, matchesFilter(db, filter), condition))
+      .orderBy(order)
+      .limit(PAGE_SIZE - items.length);
     const rows = await db
       .select({ ...SUMMARY_COLUMNS, clientName: clients.name })
       .from(jobs)
       .innerJoin(clients, eq(clients.id, jobs.clientId))
-      .where(
-        and(
-          condition,
-          matchesFilter(db, filter),
-          name === cursor?.section ? isBeyond(jobs.sortKey, cursor.sortKey) : undefined,
-        ),
-      )
-      .orderBy(isDescending ? desc(jobs.sortKey) : asc(jobs.sortKey))
-      .limit(PAGE_SIZE - items.length);
+      .where(inArray(sql`${jobs}.rowid`, pageRowIds))
+      .orderBy(order);
     items.push(...rows.map((row) => ({ ...row, section: name })));
     if (items.length === PAGE_SIZE) break;
   }

@@ -88,8 +88,15 @@ export const jobs = sqliteTable(
       table.id,
     ),
     index('jobsUnpaid')
-      .on(table.sortKey)
-      .where(sql`status = 'completed' and paidMinor < priceMinor`),
+      .on(
+        table.status,
+        table.sortKey,
+        table.clientId,
+        table.completedDate,
+        table.priceMinor,
+        table.paidMinor,
+      )
+      .where(sql`paidMinor < priceMinor`),
     uniqueIndex('jobsBySeries').on(table.seriesId, table.occurrenceIndex),
   ],
 );
