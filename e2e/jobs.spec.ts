@@ -78,3 +78,16 @@ test('swiping a card reveals a button that starts the job', async ({ app }) => {
 
   await expect(app.getControl(card)).toContainText('In Progress');
 });
+
+test('the second tap of a double tap does not press the button that appears next', async ({
+  app,
+}) => {
+  await app.open();
+  await app.tap('Generate sample data');
+  await app.tapRow('Northside Storage');
+
+  await app.getControl('Start').dblclick({ delay: 70 });
+
+  await app.tap('Back');
+  await expect(app.getControl(matchPrefix('Northside Storage'))).toContainText('In Progress');
+});

@@ -3,7 +3,12 @@ import { createContext, useContext, useEffect, useRef, useState } from 'react';
 /** A press handler. If it returns a promise, the control waits for it and reports its failure. */
 export type Action = () => unknown;
 
-export const ErrorReporterContext = createContext<(error: unknown) => void>(console.error);
+export interface ActionFeedback {
+  reportError: (error: unknown) => void;
+  blockTouches?: () => void;
+}
+
+export const ActionFeedbackContext = createContext<ActionFeedback>({ reportError: console.error });
 
 interface GuardedAction {
   runAction: (action: Action) => void;
@@ -12,7 +17,7 @@ interface GuardedAction {
 
 /** Runs one action at a time, so that a double tap acts once. */
 export function useGuardedAction(): GuardedAction {
-  const reportError = useContext(ErrorReporterContext);
+  const { reportError, blockTouches } = useContext(ActionFeedbackContext);
   const [status, setStatus] = useState({ isRunning: false });
   const isLockedRef = useRef(false);
 
@@ -26,6 +31,7 @@ export function useGuardedAction(): GuardedAction {
     const result = action();
     if (!(result instanceof Promise)) return;
     isLockedRef.current = true;
+    blockTouches?.();
     setStatus({ isRunning: true });
     void result.catch(reportError).finally(() => setStatus({ isRunning: false }));
   }

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   MD3DarkTheme,
@@ -10,11 +10,13 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { AppError } from '../../domain/errors';
-import { ErrorReporterContext } from '../controls/useGuardedAction';
+import { ActionFeedbackContext, type ActionFeedback } from '../controls/useGuardedAction';
 import { Column } from '../Stack';
+import { useAnnouncement } from '../useAnnouncement';
 import { Dialog } from './Dialog';
 import { ModalStackContext } from './modalStack';
 import { Snackbar } from './Snackbar';
+import { TouchBlocker, type TouchBlockerHandle } from './TouchBlocker';
 import {
   OverlayContext,
   type ConfirmOptions,
@@ -43,6 +45,8 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
   const [modalIds] = modalStack;
   const [dialogQueue, setDialogQueue] = useState<ReactElement[]>([]);
   const [snackbarMessage, setSnackbarMessage] = useState<string | null>(null);
+  const touchBlockerRef = useRef<TouchBlockerHandle>(null);
+  useAnnouncement(snackbarMessage);
 
   const overlays = useMemo((): Overlays => {
     function askChoice<Value>(options: DialogOptions<Value>): Promise<Value | null> {
@@ -90,19 +94,22 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
     };
   }, [t]);
 
-  const reportError = useCallback(
-    (error: unknown) => {
-      if (!(error instanceof AppError)) console.error(error);
-      const code = error instanceof AppError ? error.code : 'unexpected';
-      void overlays.showMessage({ title: t('errors.title'), message: t(`errors.${code}`) });
-    },
+  const actionFeedback = useMemo(
+    (): ActionFeedback => ({
+      blockTouches: () => touchBlockerRef.current?.blockTouches(),
+      reportError(error) {
+        if (!(error instanceof AppError)) console.error(error);
+        const code = error instanceof AppError ? error.code : 'unexpected';
+        void overlays.showMessage({ title: t('errors.title'), message: t(`errors.${code}`) });
+      },
+    }),
     [overlays, t],
   );
 
   return (
     <ThemeProvider theme={paperTheme}>
       <OverlayContext value={overlays}>
-        <ErrorReporterContext value={reportError}>
+        <ActionFeedbackContext value={actionFeedback}>
           <ModalStackContext value={modalStack}>
             <Portal.Host>
               <Column grow collapsable={false} aria-hidden={modalIds.length > 0}>
@@ -117,8 +124,9 @@ export function OverlayProvider({ children }: PropsWithChildren): ReactElement {
               </Column>
             </Portal.Host>
             {dialogQueue[0]}
+            <TouchBlocker ref={touchBlockerRef} />
           </ModalStackContext>
-        </ErrorReporterContext>
+        </ActionFeedbackContext>
       </OverlayContext>
     </ThemeProvider>
   );

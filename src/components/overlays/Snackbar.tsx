@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar as PaperSnackbar } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -22,11 +22,6 @@ export function Snackbar({
   onDismiss: () => void;
 }): ReactElement {
   const { colors } = useTheme();
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
 
   return (
     <View pointerEvents="none" style={StyleSheet.absoluteFill}>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/controls/Button';
 import { getBalanceMinor } from '../../../domain/payment';
@@ -7,9 +7,6 @@ import { useService } from '../../../hooks/useService';
 import { reopenJob } from '../../../services/jobStatus';
 import type { Job } from '../../../storage/schema';
 import { useNextStep, type JobStep } from '../useNextStep';
-
-/** A new step is disabled for this long, so that the second tap of a double tap cannot run it. */
-const DOUBLE_TAP_WINDOW_MS = 400;
 
 export function NextStepButton({
   job,
@@ -39,12 +36,5 @@ export function NextStepButton({
   }
 
   const step = useNextStep(job) ?? getClosedJobStep();
-  const [enabledLabel, setEnabledLabel] = useState(step.label);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledLabel(step.label), DOUBLE_TAP_WINDOW_MS);
-    return () => clearTimeout(timer);
-  }, [step.label]);
-
-  return <Button {...step} disabled={step.label !== enabledLabel} />;
+  return <Button {...step} />;
 }

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Surface } from '../../../components/Card';
 import { Button, ButtonRow } from '../../../components/controls/Button';
 import { Chips } from '../../../components/controls/Chips';
-import { ErrorReporterContext } from '../../../components/controls/useGuardedAction';
+import { ActionFeedbackContext } from '../../../components/controls/useGuardedAction';
 import { ProgressSheet } from '../../../components/overlays/ProgressSheet';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -43,7 +43,7 @@ function ServiceReport({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const reportError = useContext(ErrorReporterContext);
+  const { reportError } = useContext(ActionFeedbackContext);
   const { getDeviceLocale } = useDependencies();
   const [paper, setPaper] = useState(() => getDefaultPaper(getDeviceLocale().regionCode));
   const blocks = buildReportBlocks(details, record, t);
