@@ -46,5 +46,14 @@ test('openEmail keeps URL syntax in an address as text', async () => {
 test('a link without a handler throws linkUnavailable', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
 
-  await expect(expoLinkOpener.openDialer('555')).rejects.toMatchObject({ code: 'linkUnavailable' });
+  await expect(expoLinkOpener.openEmail('ana@example.com')).rejects.toMatchObject({
+    code: 'linkUnavailable',
+  });
+});
+
+test('cancelling the call prompt on iOS is not an error', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
+
+  await expect(expoLinkOpener.openDialer('555-0142')).resolves.toBeUndefined();
 });

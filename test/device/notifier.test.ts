@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { expoNotifier } from '../../src/device/expo/notifier';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { HIGH: 6 },
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),

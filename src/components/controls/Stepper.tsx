@@ -4,6 +4,7 @@ import { RADIUS } from '../../theme/metrics';
 import { getColor } from '../../theme/theme';
 import { Row } from '../Stack';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 import { IconButton } from './IconButton';
 
 interface StepperProps {
@@ -20,10 +21,11 @@ const Frame = styled(Row)`
 
 /** Shows a period between buttons for the previous and the next one. */
 export function Stepper({ label, previousLabel, nextLabel, onStep }: StepperProps): ReactElement {
+  useAnnouncement(label);
   return (
     <Frame gap="none" justify="space-between">
       <IconButton icon="chevron-back-outline" label={previousLabel} onPress={() => onStep(-1)} />
-      <Text variant="labelStrong" align="center" aria-live="polite">
+      <Text variant="labelStrong" align="center">
         {label}
       </Text>
       <IconButton icon="chevron-forward-outline" label={nextLabel} onPress={() => onStep(1)} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -28,7 +29,8 @@ export function Touchable({ onPress, style, disabled, ...props }: TouchableProps
     <Pressable
       role="button"
       {...props}
-      aria-busy={isRunning}
+      // Android would replace the control's name with "busy" and never restore it.
+      aria-busy={Platform.OS === 'android' ? undefined : isRunning}
       disabled={disabled}
       onPress={() => runAction(onPress)}
       style={({ pressed }) => [

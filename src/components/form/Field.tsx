@@ -8,6 +8,7 @@ import styled from 'styled-components/native';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/metrics';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** The narrowest window, at a font scale of 1, in which two fields fit side by side. */
 const MIN_TWO_COLUMN_WIDTH = 360;
@@ -38,6 +39,8 @@ export function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const { t } = useTranslation();
+  const errorText = error && t(error.message as ParseKeys, { replace: errorValues });
+  useAnnouncement(errorText && `${label}: ${errorText}`);
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
@@ -45,8 +48,8 @@ export function FieldFrame({
       </Text>
       {children}
       {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="error">
-          {t(error.message as ParseKeys, { replace: errorValues })}
+        <Text role="alert" variant="caption" color="error">
+          {errorText}
         </Text>
       )}
       {!error && hint !== undefined && (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../../theme/metrics';
@@ -11,7 +11,7 @@ import { useModalLayer } from './modalStack';
 import type { DialogOptions } from './useOverlays';
 
 const styles = StyleSheet.create({
-  frame: { maxHeight: '90%', margin: SPACING.xl, borderRadius: RADIUS.sheet },
+  frame: { margin: SPACING.xl, borderRadius: RADIUS.sheet },
   content: { gap: SPACING.xl, padding: SPACING.xl },
 });
 
@@ -24,15 +24,17 @@ export function Dialog<Value>({
 }: DialogOptions<Value> & { onClose: (value: Value | null) => void }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  // On iOS, Paper would resolve a percentage against the dialog's own height.
+  const maxHeight = useWindowDimensions().height * 0.85;
   const dismissDialog = (): void => onClose(null);
-  useModalLayer(dismissDialog);
+  useModalLayer(title, dismissDialog);
 
   return (
     <Modal
       visible
       onDismiss={dismissDialog}
       overlayAccessibilityLabel={t('common.close')}
-      contentContainerStyle={[styles.frame, { backgroundColor: colors.surface }]}
+      contentContainerStyle={[styles.frame, { maxHeight, backgroundColor: colors.surface }]}
     >
       <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
         <Column gap="sm">

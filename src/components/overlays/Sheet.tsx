@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +13,7 @@ import { Text } from '../Text';
 import { useModalLayer } from './modalStack';
 import { SheetBody } from './SheetBody';
 import { HANDLE_HEIGHT, SheetBackground, SheetHandle } from './SheetChrome';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import { useOverlays } from './useOverlays';
 
 export interface SheetProps {
@@ -46,17 +46,18 @@ function SheetLayer({
   const insets = useSafeAreaInsets();
   const [layerHeight, setLayerHeight] = useState(useWindowDimensions().height);
   // Android draws edge to edge, so on both platforms the sheet must make room for the keyboard.
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = layerHeight - insets.top - SPACING.sm - HANDLE_HEIGHT - keyboardHeight;
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await askToDiscard())) onClose();
   }
-  const { isTop } = useModalLayer(requestClose);
+  const { isTop } = useModalLayer(title, requestClose);
 
   return (
     <View
       style={StyleSheet.absoluteFill}
+      collapsable={false}
       aria-hidden={!isTop}
       onAccessibilityEscape={requestClose}
       onLayout={(event) => setLayerHeight(event.nativeEvent.layout.height)}

@@ -8,7 +8,7 @@ import {
   type Dispatch,
   type SetStateAction,
 } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, Platform } from 'react-native';
 
 /** The IDs of the open sheets and dialogs, bottom first, with their setter. */
 export const ModalStackContext = createContext<[string[], Dispatch<SetStateAction<string[]>>]>([
@@ -20,7 +20,7 @@ export const ModalStackContext = createContext<[string[], Dispatch<SetStateActio
  * Registers a sheet or dialog while it is mounted. Only the top one receives Android's Back, and
  * the others should hide from screen readers.
  */
-export function useModalLayer(onBack: () => void): { isTop: boolean } {
+export function useModalLayer(title: string, onBack: () => void): { isTop: boolean } {
   const id = useId();
   const [modalIds, setModalIds] = useContext(ModalStackContext);
   const isTop = modalIds[modalIds.length - 1] === id;
@@ -31,6 +31,8 @@ export function useModalLayer(onBack: () => void): { isTop: boolean } {
     setModalIds((ids) => [...ids, id]);
     return () => setModalIds((ids) => ids.filter((otherId) => otherId !== id));
   }, [id, setModalIds]);
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   useEffect(() => {
     if (!isTop || Platform.OS !== 'android') return;

@@ -20,7 +20,14 @@ async function openUrl(url: string): Promise<void> {
 }
 
 export const expoLinkOpener: LinkOpener = {
-  openDialer: (phone) => openUrl(`tel:${getDialString(phone)}`),
+  async openDialer(phone) {
+    try {
+      await openUrl(`tel:${getDialString(phone)}`);
+    } catch (error) {
+      // iOS asks before it dials, and rejects when the user cancels.
+      if (Platform.OS !== 'ios') throw error;
+    }
+  },
 
   openTextMessage(phone, body) {
     const separator = Platform.OS === 'ios' ? '&' : '?';

@@ -14,7 +14,7 @@ export const expoNotifier: Notifier = {
     // Android shows its permission prompt only once a channel exists. iOS ignores channels.
     await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
       name: channelName,
-      importance: Notifications.AndroidImportance.DEFAULT,
+      importance: Notifications.AndroidImportance.HIGH,
     });
     if (!(await obtainPermission())) return;
 

@@ -6,6 +6,7 @@ import { Chips } from '../../../components/controls/Chips';
 import { Touchable } from '../../../components/controls/Touchable';
 import { Column, Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { ViewfinderHandle } from '../../../device/Camera';
 import { PHOTO_KINDS, type PhotoKind } from '../../../domain/enums';
 import { useJobPhotos } from '../../../hooks/photos';
@@ -66,6 +67,8 @@ export function CaptureView({
   const markReady = useCallback(() => setIsReady(true), []);
   const photos = useJobPhotos(jobId).data?.filter((photo) => photo.kind === kind) ?? [];
   const lastPhoto = photos.at(-1);
+  const countLabel = t('photos.count', { count: photos.length });
+  useAnnouncement(countLabel);
 
   async function takePhoto(): Promise<void> {
     if (!viewfinderRef.current) return;
@@ -92,12 +95,7 @@ export function CaptureView({
           />
         </Row>
         <Row>
-          <Row
-            grow
-            accessible
-            aria-live="polite"
-            aria-label={t('photos.count', { count: photos.length })}
-          >
+          <Row grow accessible aria-label={countLabel}>
             {lastPhoto && (
               <>
                 <LastPhoto>

@@ -23,10 +23,9 @@ export function usePdfExport(
 
   async function addImage(image: Uint8Array): Promise<void> {
     const images = [...(capturedImages ?? []), image];
-    setCapturedImages(images);
-    if (images.length < blocks.length) return;
-    await shareReportPdf(context, { images, paper, reportNumber });
-    setCapturedImages(null);
+    const isComplete = images.length === blocks.length;
+    setCapturedImages(isComplete ? null : images);
+    if (isComplete) await shareReportPdf(context, { images, paper, reportNumber });
   }
 
   return {

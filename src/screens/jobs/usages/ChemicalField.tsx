@@ -56,7 +56,7 @@ export function ChemicalField({
   const [newName, setNewName] = useState<string | null>(null);
   const chemicals = (useChemicalList().data ?? [])
     .filter(({ archived }) => !archived)
-    .sort((first, second) => first.searchText.localeCompare(second.searchText));
+    .sort((first, second) => (first.searchText < second.searchText ? -1 : 1));
 
   return (
     <>
