@@ -15,12 +15,17 @@ const UNIT_DEFINITIONS: Record<Unit, { dimension: 'volume' | 'mass' | 'count'; s
 };
 
 const US_UNITS: readonly Unit[] = ['flOz', 'gal', 'oz', 'lb'];
+const SMALLER_UNITS: Partial<Record<Unit, Unit>> = { L: 'ml', kg: 'g', gal: 'flOz', lb: 'oz' };
 
 /** The units in which a finished mix is measured. */
 export const MIX_VOLUME_UNITS: readonly Unit[] = ['L', 'gal'];
 
-export function getDefaultMixVolumeUnit(stockUnit: Unit): Unit {
-  return US_UNITS.includes(stockUnit) ? 'gal' : 'L';
+/** Labels give a rate in the small unit, as in ml per L, even if the stock is in the large one. */
+export function getDefaultMixUnits(stockUnit: Unit): { mixRateUnit: Unit; mixVolumeUnit: Unit } {
+  return {
+    mixRateUnit: SMALLER_UNITS[stockUnit] ?? stockUnit,
+    mixVolumeUnit: US_UNITS.includes(stockUnit) ? 'gal' : 'L',
+  };
 }
 
 export function areUnitsCompatible(first: Unit, second: Unit): boolean {

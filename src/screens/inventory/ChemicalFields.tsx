@@ -18,7 +18,7 @@ import { mapKeys } from '../../domain/collections';
 import { MICRO_PER_UNIT, UNITS, type Unit } from '../../domain/quantity';
 import {
   areUnitsCompatible,
-  getDefaultMixVolumeUnit,
+  getDefaultMixUnits,
   listCompatibleUnits,
   MIX_VOLUME_UNITS,
 } from '../../domain/units';
@@ -62,9 +62,10 @@ export function ChemicalFields({
   function alignMixUnits(stockUnit: Unit): void {
     const { mixRate, mixRateUnit } = form.getValues();
     if (mixRate !== '' && areUnitsCompatible(mixRateUnit, stockUnit)) return;
+    const defaults = getDefaultMixUnits(stockUnit);
     form.setValue('mixRate', '');
-    form.setValue('mixRateUnit', stockUnit);
-    form.setValue('mixVolumeUnit', getDefaultMixVolumeUnit(stockUnit));
+    form.setValue('mixRateUnit', defaults.mixRateUnit);
+    form.setValue('mixVolumeUnit', defaults.mixVolumeUnit);
   }
 
   return (

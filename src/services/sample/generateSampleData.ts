@@ -1,6 +1,7 @@
 import { requireRecord } from '../../domain/errors';
 import { MINOR_PER_MAJOR } from '../../domain/money';
 import { toMicro } from '../../domain/quantity';
+import { getDefaultMixUnits } from '../../domain/units';
 import { insertRow } from '../../storage/rows';
 import { hasSampleRows } from '../../storage/sample';
 import { clients, expenses, type Client } from '../../storage/schema';
@@ -63,8 +64,7 @@ async function insertSampleChemicals(scope: SampleScope): Promise<Map<SampleChem
       reentryTime: isSpray ? t('sample.reentryTime') : null,
       defaultMethod: method,
       mixRateMicro: null,
-      mixRateUnit: unit,
-      mixVolumeUnit: 'L',
+      ...getDefaultMixUnits(unit),
       isSample: true,
     });
     idsByKey.set(key, id);
