@@ -1,16 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lookup, LookupKind, LookupReference } from '../domain/lookups';
-import { createLookupNameResolver, getLookupName } from '../i18n/lookupNames';
+import { getLookupName } from '../i18n/lookupNames';
 import { useAppState, useFormatter } from '../providers/RuntimeProvider';
 import { isLookupInUse } from '../storage/lookups';
 import { useFormQuery, type Query } from './useDatabaseQuery';
 
 /** Returns a function from the ID of a type or category to its displayed name. */
 export function useLookupName(): (id: string) => string {
-  const { t } = useTranslation();
-  const lookups = useAppState((state) => state.lookups);
-  return useMemo(() => createLookupNameResolver(lookups, t), [lookups, t]);
+  return useAppState((state) => state.getLookupName);
 }
 
 /** Returns the entries of one list, archived ones included, sorted by their displayed `name`. */

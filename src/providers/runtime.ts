@@ -3,12 +3,14 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand';
 import type { Dependencies } from '../device/Dependencies';
 import { createFormatter, type Formatter } from '../i18n/formatter';
+import { createLookupNameResolver } from '../i18n/lookupNames';
 import { loadAppSnapshot, type AppSnapshot } from '../services/appSnapshot';
 import type { ServiceContext } from '../services/context';
 import { startServices } from '../services/startup';
 
 export interface AppState extends AppSnapshot {
   formatter: Formatter;
+  getLookupName: (id: string) => string;
 }
 
 /** The objects that live as long as the app. They are built outside React. */
@@ -28,7 +30,11 @@ async function loadAppState(context: ServiceContext, previous?: AppState): Promi
     snapshot.formatOptions === previous?.formatOptions
       ? previous.formatter
       : createFormatter(snapshot.formatOptions, i18n.t);
-  return { ...snapshot, formatter };
+  const hasSameNames = formatter === previous?.formatter && snapshot.lookups === previous.lookups;
+  const getLookupName = hasSameNames
+    ? previous.getLookupName
+    : createLookupNameResolver(snapshot.lookups, i18n.t);
+  return { ...snapshot, formatter, getLookupName };
 }
 
 export async function startRuntime(dependencies: Dependencies, i18n: I18n): Promise<Runtime> {
