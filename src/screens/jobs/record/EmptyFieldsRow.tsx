@@ -1,18 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/Card';
-import { Button } from '../../../components/controls/Button';
 import { NavigationRow } from '../../../components/NavigationRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Column } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
-import { useService } from '../../../hooks/useService';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useAppState } from '../../../providers/RuntimeProvider';
-import { fillEmptyRecordFields, listEmptyRecordFields } from '../../../services/records';
+import { listEmptyRecordFields } from '../../../services/records';
 import type { JobDetails } from '../../../storage/jobDetails';
 import type { JobRecord } from '../../../storage/schema';
-import { useSignatureGuard } from '../useSignatureGuard';
+import { FillFieldsButton } from './FillFieldsButton';
 
 /** Counts the record's empty fields, and opens a sheet that lists and fills them. */
 export function EmptyFieldsRow({
@@ -24,8 +22,6 @@ export function EmptyFieldsRow({
 }): ReactElement | null {
   const { t } = useTranslation();
   const settings = useAppState((state) => state.settings);
-  const confirmSignedChange = useSignatureGuard(record.jobId);
-  const runFillFields = useService(fillEmptyRecordFields);
   const [isOpen, setIsOpen] = useState(false);
   const { business, visit, products, totalCount, fillableCount } = listEmptyRecordFields(
     details,
@@ -37,12 +33,6 @@ export function EmptyFieldsRow({
     { name: t('serviceReport.visit'), fields: visit },
     ...products,
   ];
-
-  async function fillFields(): Promise<void> {
-    if (!(await confirmSignedChange())) return;
-    await runFillFields(record.jobId);
-    setIsOpen(false);
-  }
 
   if (totalCount === 0) return null;
   return (
@@ -62,7 +52,11 @@ export function EmptyFieldsRow({
           onClose={() => setIsOpen(false)}
           footer={
             fillableCount > 0 && (
-              <Button label={t('record.fill', { count: fillableCount })} onPress={fillFields} />
+              <FillFieldsButton
+                jobId={record.jobId}
+                fieldCount={fillableCount}
+                onFilled={() => setIsOpen(false)}
+              />
             )
           }
         >

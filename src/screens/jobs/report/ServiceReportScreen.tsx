@@ -18,6 +18,7 @@ import { ThemeProvider } from '../../../providers/ThemeProvider';
 import type { JobDetails } from '../../../storage/jobDetails';
 import type { JobRecord } from '../../../storage/schema';
 import { SPACING } from '../../../theme/metrics';
+import { BusinessPrompt } from '../record/BusinessPrompt';
 import { CaptureStage } from './CaptureStage';
 import { buildReportBlocks, ReportBlockView } from './reportBlocks';
 import { usePdfExport } from './usePdfExport';
@@ -93,6 +94,7 @@ function ServiceReport({
         }
       >
         <ScrollBody>
+          {record.businessName === null && <BusinessPrompt details={details} record={record} />}
           <ThemeProvider preference="light">
             <Page>
               {blocks.map((block, index) => (
