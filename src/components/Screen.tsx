@@ -58,7 +58,8 @@ export function Screen({ title, isTab, actions, footer, children }: ScreenProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const paddingBottom = isTab || footer ? 0 : insets.bottom;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const paddingBottom = footer ? 0 : bottomInset;
 
   return (
     <Background
@@ -91,8 +92,8 @@ export function Screen({ title, isTab, actions, footer, children }: ScreenProps)
       )}
       <Column grow>{children}</Column>
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <Footer style={{ paddingBottom: insets.bottom + SPACING.md }}>{footer}</Footer>
+        <KeyboardStickyView offset={{ opened: bottomInset }}>
+          <Footer style={{ paddingBottom: bottomInset + SPACING.md }}>{footer}</Footer>
         </KeyboardStickyView>
       )}
     </Background>

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { addMonths, listMonthWeeks, type LocalDate, type YearMonth } from '../../domain/dates';
+import { listMonthWeeks, type LocalDate, type YearMonth } from '../../domain/dates';
 import { useDependencies, useFormatter } from '../../providers/RuntimeProvider';
 import type { ColorRole } from '../../theme/colors';
 import { RADIUS, TOUCH_TARGET } from '../../theme/metrics';
 import { Column, Row } from '../Stack';
 import { Text } from '../Text';
-import { Stepper } from './Stepper';
+import { MonthStepper } from './Stepper';
 import { Touchable } from './Touchable';
 
 interface CalendarProps {
@@ -47,7 +46,6 @@ export function Calendar({
   hasFixedHeight,
   marks,
 }: CalendarProps): ReactElement {
-  const { t } = useTranslation();
   const { formatDate, today } = useFormatter();
   const { getDeviceLocale } = useDependencies();
   const weeks = listMonthWeeks(month, getDeviceLocale().firstWeekday);
@@ -82,12 +80,7 @@ export function Calendar({
 
   return (
     <Column gap="sm">
-      <Stepper
-        label={formatDate(month, 'monthYear')}
-        previousLabel={t('common.previousMonth')}
-        nextLabel={t('common.nextMonth')}
-        onStep={(step) => onMonthChange(addMonths(month, step))}
-      />
+      <MonthStepper month={month} onChange={onMonthChange} />
       <Row gap="none" aria-hidden>
         {weeks[0]?.map((date) => (
           <Text key={date} variant="captionStrong" color="textMuted" align="center" grow>

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { addMonths, type YearMonth } from '../../domain/dates';
+import { useFormatter } from '../../providers/RuntimeProvider';
 import { RADIUS } from '../../theme/metrics';
 import { getColor } from '../../theme/theme';
 import { Row } from '../Stack';
@@ -30,5 +33,24 @@ export function Stepper({ label, previousLabel, nextLabel, onStep }: StepperProp
       </Text>
       <IconButton icon="chevron-forward-outline" label={nextLabel} onPress={() => onStep(1)} />
     </Frame>
+  );
+}
+
+export function MonthStepper({
+  month,
+  onChange,
+}: {
+  month: YearMonth;
+  onChange: (month: YearMonth) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  return (
+    <Stepper
+      label={formatDate(month, 'monthYear')}
+      previousLabel={t('common.previousMonth')}
+      nextLabel={t('common.nextMonth')}
+      onStep={(step) => onChange(addMonths(month, step))}
+    />
   );
 }

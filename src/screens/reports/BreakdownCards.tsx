@@ -1,25 +1,35 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/controls/Button';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { joinDetails } from '../../i18n/joinDetails';
 import { useFormatter } from '../../providers/RuntimeProvider';
 import type { LookupTotal, ProductTotal, TopClient } from '../../storage/reports';
+import { ExpenseSheet } from './ExpenseSheet';
 import { BarList, ReportCard, ReportRows } from './ReportCard';
 
 export function ExpensesCard({ totals }: { totals: LookupTotal[] }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const navigation = useAppNavigation();
+  const [isAdding, setIsAdding] = useState(false);
   return (
     <ReportCard
       title={t('reports.expenses.title')}
       description={t('reports.expenses.description')}
-      emptyMessage={totals.length === 0 && t('reports.expenses.empty')}
       onViewAll={() => navigation.navigate('Expenses')}
     >
+      {totals.length === 0 && <Text variant="secondary">{t('reports.expenses.empty')}</Text>}
       <BarList totals={totals} formatTotal={formatMoney} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('expenses.new')}
+        onPress={() => setIsAdding(true)}
+      />
+      {isAdding && <ExpenseSheet onClose={() => setIsAdding(false)} />}
     </ReportCard>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../components/Card';
-import { TextButton } from '../../components/controls/Button';
-import { Stepper } from '../../components/controls/Stepper';
 import { DetailRow } from '../../components/DetailRow';
 import { Column, SplitRow } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { addMonths, type YearMonth } from '../../domain/dates';
+import type { YearMonth } from '../../domain/dates';
 import { useFormatter } from '../../providers/RuntimeProvider';
 import type { Report } from '../../storage/reports';
 import { ReportCard } from './ReportCard';
@@ -23,7 +21,7 @@ interface RevenueCardProps {
 
 export function RevenueCard({ report, month, onMonthChange }: RevenueCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatMoney } = useFormatter();
+  const { formatMoney } = useFormatter();
   const revenue = formatMoney(report.revenueMinor);
   return (
     <Card>
@@ -40,21 +38,9 @@ export function RevenueCard({ report, month, onMonthChange }: RevenueCardProps):
         </Text>
       </Column>
       <RevenueChart months={report.months} selectedMonth={month} onSelect={onMonthChange} />
-      {month ? (
-        <Column>
-          <Stepper
-            label={formatDate(month, 'monthYear')}
-            previousLabel={t('common.previousMonth')}
-            nextLabel={t('common.nextMonth')}
-            onStep={(step) => onMonthChange(addMonths(month, step))}
-          />
-          <TextButton label={t('reports.wholeYear')} onPress={() => onMonthChange(null)} />
-        </Column>
-      ) : (
-        <Text variant="caption" color="textMuted">
-          {t('reports.revenueDescription')}
-        </Text>
-      )}
+      <Text variant="caption" color="textMuted">
+        {t('reports.revenueDescription')}
+      </Text>
     </Card>
   );
 }

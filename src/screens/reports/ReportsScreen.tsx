@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/controls/IconButton';
 import { OverflowMenu } from '../../components/controls/OverflowMenu';
-import { Stepper } from '../../components/controls/Stepper';
+import { MonthStepper, Stepper } from '../../components/controls/Stepper';
 import { Screen, ScrollBody } from '../../components/Screen';
+import { Column, Row } from '../../components/Stack';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { getYear, type Period } from '../../domain/dates';
 import { useReport } from '../../hooks/reports';
@@ -34,6 +36,21 @@ export function ReportsScreen(): ReactElement {
     <Screen
       title={t('tabs.reports')}
       isTab
+      footer={
+        month && (
+          <Row>
+            <Column grow>
+              <MonthStepper month={month} onChange={setSelectedPeriod} />
+            </Column>
+            <IconButton
+              icon="close"
+              variant="filled"
+              label={t('reports.wholeYear')}
+              onPress={() => setSelectedPeriod(year)}
+            />
+          </Row>
+        )
+      }
       actions={
         <>
           <Stepper
