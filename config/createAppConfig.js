@@ -12,6 +12,14 @@ const UNUSED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+const IOS_LOCALES = ['en', 'zh-Hans', 'fr', 'hi', 'id', 'ja', 'ko', 'ms', 'es', 'vi'];
+
+/** @param {string} locale */
+function getCameraPrompt(locale) {
+  const [language] = locale.split('-');
+  return require(`../src/i18n/locales/${language}.json`).camera.permissionPrompt;
+}
+
 /**
  * @param {{ rootDirectory: string, appId: string, allowsInternet: boolean }} options
  * @returns {import('expo/config').ExpoConfig}
@@ -27,7 +35,17 @@ function createAppConfig({ rootDirectory, appId, allowsInternet }) {
     userInterfaceStyle: 'automatic',
     icon: getAssetPath('icon'),
     updates: { enabled: false },
-    ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
+    locales: Object.fromEntries(
+      IOS_LOCALES.map((locale) => [
+        locale,
+        { ios: { NSCameraUsageDescription: getCameraPrompt(locale) } },
+      ]),
+    ),
+    ios: {
+      bundleIdentifier: appId,
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: appId,
       allowBackup: false,
@@ -45,7 +63,7 @@ function createAppConfig({ rootDirectory, appId, allowsInternet }) {
       [
         'expo-camera',
         {
-          cameraPermission: require('../src/i18n/locales/en.json').camera.permissionPrompt,
+          cameraPermission: getCameraPrompt('en'),
           microphonePermission: false,
           recordAudioAndroid: false,
           barcodeScannerEnabled: false,

@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
+import { CATALOGS } from '../../src/i18n/catalogs';
 
-let android, ios;
+let locales, android, ios;
 beforeAll(() => {
   const output = execFileSync(
     process.execPath,
@@ -9,7 +10,9 @@ beforeAll(() => {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
-  ({ android, ios } = JSON.parse(output)._internal.modResults);
+  const config = JSON.parse(output);
+  locales = config.locales;
+  ({ android, ios } = config._internal.modResults);
 });
 
 function listPermissions(isRemoved) {
@@ -41,4 +44,12 @@ test('iOS has a usage description for the camera only', () => {
 
 test('iOS has no push entitlement', () => {
   expect(ios.entitlements).not.toHaveProperty('aps-environment');
+});
+
+test('iOS has the camera prompt of every language', () => {
+  const prompts = Object.values(locales).map((locale) => locale.ios.NSCameraUsageDescription);
+
+  expect(prompts).toEqual(
+    Object.values(CATALOGS).map((catalog) => catalog.camera.permissionPrompt),
+  );
 });
