@@ -1,0 +1,25 @@
+/** Long work that yields its completed fraction wherever the caller may pause or cancel it. */
+export type Task<Result> = Generator<number, Result, void>;
+
+/** The completed fractions of a task at the start and the end of one of its parts. */
+export type ProgressRange = [startFraction: number, endFraction: number];
+
+/** The rows handled between two pauses. */
+export const BATCH_SIZE = 500;
+
+export function* visitInBatches<Item>(
+  items: readonly Item[],
+  [startFraction, endFraction]: ProgressRange,
+  visitItem: (item: Item) => void,
+): Task<void> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) yield startFraction + (endFraction - startFraction) * (start / items.length);
+    items.slice(start, start + BATCH_SIZE).forEach(visitItem);
+  }
+}
+
+export function runTaskSync<Result>(task: Task<Result>): Result {
+  let step = task.next();
+  while (!step.done) step = task.next();
+  return step.value;
+}
