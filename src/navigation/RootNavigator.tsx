@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { EditClientScreen, NewClientScreen } from '../screens/clients/ClientFormScreens';
+import { ClientImportScreen } from '../screens/clients/import/ClientImportScreen';
 import { ChemicalDetailScreen } from '../screens/inventory/ChemicalDetailScreen';
 import { EditChemicalScreen, NewChemicalScreen } from '../screens/inventory/ChemicalFormScreens';
 import { JobDetailScreen } from '../screens/jobs/detail/JobDetailScreen';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
         <Stack.Screen name="NewClient" component={NewClientScreen} />
         <Stack.Screen name="EditClient" component={EditClientScreen} />
+        <Stack.Screen name="ClientImport" component={ClientImportScreen} />
         <Stack.Screen name="ChemicalDetail" component={ChemicalDetailScreen} />
         <Stack.Screen name="NewChemical" component={NewChemicalScreen} />
         <Stack.Screen name="EditChemical" component={EditChemicalScreen} />

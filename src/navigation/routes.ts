@@ -24,6 +24,7 @@ export type StackParams = {
   ClientDetail: { clientId: string };
   NewClient: undefined;
   EditClient: { clientId: string };
+  ClientImport: undefined;
   ChemicalDetail: { chemicalId: string };
   NewChemical: undefined;
   EditChemical: { chemicalId: string };

@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { GroupedList } from '../../components/GroupedList';
-import { Button } from '../../components/controls/Button';
+import { Button, TextButton } from '../../components/controls/Button';
 import { FilterChips } from '../../components/controls/Chips';
 import { Fab } from '../../components/controls/Fab';
+import { OverflowMenu } from '../../components/controls/OverflowMenu';
 import { SearchField } from '../../components/controls/SearchField';
 import { ListRow } from '../../components/ListRow';
 import { ListHeader } from '../../components/PagedList';
@@ -13,6 +14,8 @@ import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
 import { Text } from '../../components/Text';
 import { useClientList, useHasClients } from '../../hooks/clients';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRuntime } from '../../providers/RuntimeProvider';
+import { shareClientCsv } from '../../services/exports/shareClientCsv';
 import type { ClientFilter } from '../../storage/clients';
 
 const NO_FILTER: ClientFilter = { query: '', hasOpenJobs: false };
@@ -65,11 +68,30 @@ function ClientList(): ReactElement {
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { context } = useRuntime();
   const isEmpty = useHasClients().data === false;
   const openNewClient = (): void => navigation.navigate('NewClient');
+  const openImport = (): void => navigation.navigate('ClientImport');
 
   return (
-    <Screen title={t('tabs.clients')} isTab>
+    <Screen
+      title={t('tabs.clients')}
+      isTab
+      actions={
+        <OverflowMenu
+          variant="filled"
+          items={[
+            { icon: 'download-outline', label: t('clientCsv.import'), onPress: openImport },
+            {
+              icon: 'share-outline',
+              label: t('clientCsv.export'),
+              onPress: () => shareClientCsv(context),
+              isHidden: isEmpty,
+            },
+          ]}
+        />
+      }
+    >
       {isEmpty ? (
         <ScrollBody>
           <EmptyState
@@ -78,6 +100,7 @@ export function ClientsScreen(): ReactElement {
             message={t('clients.emptyMessage')}
           >
             <Button label={t('clients.new')} onPress={openNewClient} />
+            <TextButton label={t('clientCsv.import')} onPress={openImport} />
           </EmptyState>
         </ScrollBody>
       ) : (
