@@ -11,7 +11,12 @@ const Circle = styled(Tinted)`
 `;
 
 function getInitials(name: string): string {
-  const words = name.normalize('NFC').split(/\s+/).slice(0, 2);
+  // In a script without letter case, two first characters can spell an unrelated word.
+  const hasLetterCase = name.toUpperCase() !== name.toLowerCase();
+  const words = name
+    .normalize('NFC')
+    .split(/\s+/)
+    .slice(0, hasLetterCase ? 2 : 1);
   return words
     .map(([firstCharacter]) => firstCharacter)
     .join('')

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
 import type { Tone } from '../theme/colors';
 import { IconTile } from './Badge';
 import type { Action } from './controls/useGuardedAction';
 import { Icon, type IconName } from './Icon';
 import { RowFrame } from './ListRow';
-import { Row, SplitRow } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 interface NavigationRowProps {
@@ -14,6 +15,10 @@ interface NavigationRowProps {
   value?: string;
   onPress: Action;
 }
+
+const Value = styled(Text)`
+  max-width: 40%;
+`;
 
 /** A row of a `RowGroup` that opens a screen, sheet or dialog. */
 export function NavigationRow({
@@ -27,14 +32,12 @@ export function NavigationRow({
     <RowFrame onPress={onPress}>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} />
-        <SplitRow grow>
-          <Text>{label}</Text>
-          {value !== undefined && (
-            <Text variant="secondary" color="textMuted">
-              {value}
-            </Text>
-          )}
-        </SplitRow>
+        <Text grow>{label}</Text>
+        {value !== undefined && (
+          <Value variant="secondary" color="textMuted" align="right">
+            {value}
+          </Value>
+        )}
         <Icon name="chevron-forward" size={16} />
       </Row>
     </RowFrame>

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.md,
   },
+  tabActions: { marginLeft: 'auto', marginVertical: SPACING.xs },
   stackHeader: { minHeight: 60, paddingHorizontal: SPACING.xs },
   content: {
     flexGrow: 1,
@@ -71,11 +72,13 @@ export function Screen({ title, isTab, actions, footer, children }: ScreenProps)
       }}
     >
       {isTab ? (
-        <SplitRow style={styles.tabHeader}>
+        <SplitRow gap="none" style={styles.tabHeader}>
           <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
             {title}
           </Text>
-          <Row gap="xs">{actions}</Row>
+          <Row gap="none" style={styles.tabActions}>
+            {actions}
+          </Row>
         </SplitRow>
       ) : (
         <Row gap="xs" style={styles.stackHeader}>

@@ -25,7 +25,7 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Frame>
+    <Frame style={!action && { paddingTop: SPACING.sm, paddingBottom: SPACING.sm }}>
       <Text role="heading" variant="labelStrong" color={color}>
         {title}
       </Text>

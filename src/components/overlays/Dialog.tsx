@@ -11,8 +11,9 @@ import { useModalLayer } from './modalStack';
 import type { DialogOptions } from './useOverlays';
 
 const styles = StyleSheet.create({
-  frame: { margin: SPACING.xl, borderRadius: RADIUS.sheet },
-  content: { gap: SPACING.xl, padding: SPACING.xl },
+  frame: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.sheet },
+  content: { padding: SPACING.xl },
+  text: { gap: SPACING.sm },
 });
 
 export function Dialog<Value>({
@@ -34,15 +35,20 @@ export function Dialog<Value>({
       visible
       onDismiss={dismissDialog}
       overlayAccessibilityLabel={t('common.close')}
-      contentContainerStyle={[styles.frame, { maxHeight, backgroundColor: colors.surface }]}
+      contentContainerStyle={[styles.frame, { backgroundColor: colors.surface }]}
     >
-      <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
-        <Column gap="sm">
+      <Column
+        role="alertdialog"
+        aria-label={title}
+        gap="xl"
+        style={[styles.content, { maxHeight }]}
+      >
+        <ScrollView contentContainerStyle={styles.text} persistentScrollbar>
           <Text role="heading" variant="heading">
             {title}
           </Text>
           <Text color="textMuted">{message}</Text>
-        </Column>
+        </ScrollView>
         <Column gap="sm">
           {choices.map(({ value, label, variant }) => (
             <Button key={label} label={label} variant={variant} onPress={() => onClose(value)} />
@@ -53,7 +59,7 @@ export function Dialog<Value>({
             onPress={dismissDialog}
           />
         </Column>
-      </ScrollView>
+      </Column>
     </Modal>
   );
 }

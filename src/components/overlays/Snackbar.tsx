@@ -8,8 +8,8 @@ import { Text } from '../Text';
 const DURATION_MS = 4000;
 
 const styles = StyleSheet.create({
-  // The offset clears the tab bar and a screen's footer.
-  wrapper: { bottom: 76 },
+  // The offset clears the tab bar with its floating button, and a screen's footer.
+  wrapper: { bottom: 136 },
   snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
 });
 

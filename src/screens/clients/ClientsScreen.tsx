@@ -11,9 +11,9 @@ import { ListRow } from '../../components/ListRow';
 import { ListHeader } from '../../components/PagedList';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
-import { Text } from '../../components/Text';
 import { useClientList, useHasClients } from '../../hooks/clients';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { joinDetails } from '../../i18n/joinDetails';
 import { useRuntime } from '../../providers/RuntimeProvider';
 import { shareClientCsv } from '../../services/exports/shareClientCsv';
 import type { ClientFilter } from '../../storage/clients';
@@ -52,12 +52,7 @@ function ClientList(): ReactElement {
         <ListRow
           leading={<Avatar name={client.name} />}
           title={client.name}
-          subtitle={client.phone}
-          trailing={
-            <Text variant="caption" color="textMuted" isNumeric>
-              {t('common.jobCount', { count: client.jobCount })}
-            </Text>
-          }
+          subtitle={joinDetails(client.phone, t('common.jobCount', { count: client.jobCount }))}
           onPress={() => navigation.navigate('ClientDetail', { clientId: client.id })}
         />
       )}
