@@ -1,5 +1,6 @@
 import type { Clock, Dependencies } from '../../src/device/Dependencies';
 import { expoDependencies } from '../../src/device/expo/dependencies';
+import { createBrowserBackupStore } from './backupStore';
 import { createBrowserCamera } from './camera';
 import { getBrowserLocale } from './deviceLocale';
 import { browserDocumentExchange } from './documentExchange';
@@ -25,6 +26,7 @@ export function createBrowserDependencies(): Dependencies {
     getDeviceLocale: () =>
       getBrowserLocale(parameters.get('locale') ?? navigator.language, parameters.get('currency')),
     clock: startTime ? createOffsetClock(startTime) : expoDependencies.clock,
+    backupStore: createBrowserBackupStore(isStorageFull, parameters.get('backup')),
     camera: createBrowserCamera(parameters.get('camera')),
     documentExchange: browserDocumentExchange,
     photoStore: createBrowserPhotoStore(isStorageFull),
