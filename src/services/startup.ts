@@ -9,6 +9,7 @@ import { openDatabase, SCHEMA_VERSION } from '../storage/openDatabase';
 import { insertRow, insertRows } from '../storage/rows';
 import { settings } from '../storage/schema';
 import { findSettings } from '../storage/settings';
+import { deleteStaleBackupFiles } from './backup/cleanup';
 import type { ServiceContext } from './context';
 import { buildBuiltInRow } from './lookups';
 
@@ -41,6 +42,7 @@ export async function startServices(
     if (!(await context.database.runQuery(findSettings))) {
       await context.database.runTransaction((db) => insertFirstLaunchRows(context, db));
     }
+    await deleteStaleBackupFiles(context);
     return context;
   } catch (error) {
     await connection.close();

@@ -1,0 +1,60 @@
+// Whole-database reads and writes. The tables come from the schema module, so none is left out.
+import { getTableName, is, sql } from 'drizzle-orm';
+import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { Db } from './database';
+import { insertRows } from './rows';
+import * as schema from './schema';
+
+export type TableName = keyof typeof schema;
+export type TableRows = { [Name in TableName]: (typeof schema)[Name]['$inferSelect'][] };
+export type NewTableRows = { [Name in TableName]: (typeof schema)[Name]['$inferInsert'][] };
+
+/** Called after each table. A rejection stops the operation. */
+type TableListener = (completedFraction: number) => Promise<void>;
+
+function listWithAncestors(table: SQLiteTable): SQLiteTable[] {
+  const parents = getTableConfig(table).foreignKeys.map((key) => key.reference().foreignTable);
+  return [...parents.flatMap(listWithAncestors), table];
+}
+
+const TABLES = Object.values(schema).filter((value) => is(value, SQLiteTable));
+
+/** Every table, after the tables that it references. */
+export const TABLE_NAMES: readonly TableName[] = [
+  ...new Set(TABLES.flatMap(listWithAncestors)),
+].map((table) => getTableName(table) as TableName);
+
+export function getTable(name: TableName): SQLiteTable {
+  return schema[name];
+}
+
+/** Lists rows in insertion order, on which some screens and the service report depend. */
+export async function readAllTables(db: Db, onTableRead?: TableListener): Promise<TableRows> {
+  const tables: Partial<Record<TableName, unknown[]>> = {};
+  for (const [index, name] of TABLE_NAMES.entries()) {
+    tables[name] = await db
+      .select()
+      .from(getTable(name))
+      .orderBy(sql`rowid`);
+    await onTableRead?.((index + 1) / TABLE_NAMES.length);
+  }
+  return tables as TableRows;
+}
+
+export async function replaceAllTables(
+  db: Db,
+  tables: NewTableRows,
+  onTableWritten?: TableListener,
+): Promise<void> {
+  for (const name of [...TABLE_NAMES].reverse()) await db.delete(getTable(name));
+  for (const [index, name] of TABLE_NAMES.entries()) {
+    await insertRows(db, getTable(name), tables[name]);
+    await onTableWritten?.((index + 1) / TABLE_NAMES.length);
+  }
+}
+
+export async function countAllTables(db: Db): Promise<Record<TableName, number>> {
+  const rowCounts: Partial<Record<TableName, number>> = {};
+  for (const name of TABLE_NAMES) rowCounts[name] = await db.$count(getTable(name));
+  return rowCounts as Record<TableName, number>;
+}
