@@ -7,6 +7,7 @@ import { Section } from '../../components/SectionHeader';
 import { LOOKUP_KINDS } from '../../domain/lookups';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppState, useFormatter } from '../../providers/RuntimeProvider';
+import { BackupCard } from './backup/BackupCard';
 import { PreferenceRows } from './PreferenceRows';
 import { SampleDataRows } from './SampleDataRows';
 
@@ -25,6 +26,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('tabs.settings')} isTab>
       <ScrollBody>
+        <BackupCard />
         <Section title={t('settings.preferences')}>
           <PreferenceRows />
         </Section>
