@@ -1,5 +1,5 @@
 import { AppDriver, expect, test } from './support/app';
-import { editBackup, pickBackup, shareBackup } from './support/backup';
+import { editBackup, shareBackup } from './support/backup';
 
 /** Aborts every request to another host, and adds its URL to `blockedUrls`. */
 function blockRemoteRequests(browserContext, baseURL, blockedUrls) {
@@ -49,7 +49,7 @@ test('checks 8 and 12: export, wipe and restore with every non-local request blo
   await wipedApp.open();
   await expect(wipedApp.getText('No jobs yet')).toBeVisible();
   await wipedApp.openTab('Settings');
-  await pickBackup(wipedApp, 'Restore backup', file);
+  await wipedApp.tapAndPickFile('Restore backup', file);
   await wipedApp.tap('Replace all data');
 
   await expect(wipedApp.getText('Last exported Oct 12')).toBeVisible();
@@ -67,7 +67,7 @@ test('a backup with a broken reference is refused, and the data stays', async ({
   await app.tap('Generate sample data');
   const file = await editBackup(await exportBackup(app), ({ tables }) => tables.clients.splice(0));
 
-  await pickBackup(app, 'Restore backup', file);
+  await app.tapAndPickFile('Restore backup', file);
 
   await expect(app.getText('Not a valid backup')).toBeVisible();
   await app.tap('OK');

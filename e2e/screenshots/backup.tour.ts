@@ -1,4 +1,4 @@
-import { editBackup, pickBackup, shareBackup } from '../support/backup';
+import { editBackup, shareBackup } from '../support/backup';
 import { tour } from './tour';
 
 /** Makes the backup the first of two parts, with a photo that only the second one holds. */
@@ -39,17 +39,17 @@ tour('backup export and restore', async ({ app, t, openSampleApp, captureScreen 
   await captureScreen('backup-saved');
   await app.tap(t('common.done'));
 
-  await pickBackup(app, t('backup.restore'), { ...file, buffer: file.buffer.subarray(0, 1000) });
+  await app.tapAndPickFile(t('backup.restore'), { ...file, buffer: file.buffer.subarray(0, 1000) });
   await app.getText(t('backup.invalid')).waitFor();
   await captureScreen('backup-invalid');
   await app.tap(t('common.ok'));
 
-  await pickBackup(app, t('backup.restore'), file);
+  await app.tapAndPickFile(t('backup.restore'), file);
   await app.getText(t('backup.confirm.title')).waitFor();
   await captureScreen('backup-confirm');
   await app.tap(t('common.cancel'));
 
-  await pickBackup(app, t('backup.restore'), await editBackup(file, addMissingPart));
+  await app.tapAndPickFile(t('backup.restore'), await editBackup(file, addMissingPart));
   await app.getText(t('backup.confirm.title')).waitFor();
   await captureScreen('backup-missing-part');
   await app.tap(t('backup.confirm.replace'));

@@ -1,4 +1,5 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import { writeFile } from 'node:fs/promises';
 
 type Name = string | RegExp;
 
@@ -59,6 +60,7 @@ export class AppDriver {
     const control = this.getControl(name, role);
     await control.scrollIntoViewIfNeeded();
     const box = await control.boundingBox();
+    if (!box) throw new Error(`control ${name} is not visible`);
     for (const [index, [x, y]] of points.entries()) {
       await this.page.mouse.move(box.x + box.width * x, box.y + box.height * y, { steps: 8 });
       if (index === 0) await this.page.mouse.down();
@@ -74,6 +76,15 @@ export class AppDriver {
     }
   }
 
+  async tapAndPickFile(name: Name, file: { name: string; buffer: Buffer }) {
+    // Playwright takes at most 50 MB as a buffer.
+    const filePath = baseTest.info().outputPath(file.name);
+    await writeFile(filePath, file.buffer);
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tap(name);
+    await (await fileChooser).setFiles(filePath);
+  }
+
   async tapAndDownload(name: Name) {
     const download = this.page.waitForEvent('download', { timeout: 120_000 });
     await this.tap(name);
@@ -84,7 +95,7 @@ export class AppDriver {
 /** Provides `app`, and fails the test on any uncaught error in the page. */
 export const test = baseTest.extend<{ app: AppDriver }>({
   app: async ({ page }, provide) => {
-    const pageErrors = [];
+    const pageErrors: Error[] = [];
     page.on('pageerror', (error) => pageErrors.push(error));
     await provide(new AppDriver(page));
     expect(pageErrors).toEqual([]);

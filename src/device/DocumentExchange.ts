@@ -8,6 +8,8 @@ export interface PickedDocument {
   fileName: string;
   sizeBytes: number;
   readBytes(): Promise<Uint8Array>;
+  /** Deletes the temporary copy, if there is one, of a document that will not be read. */
+  discard?(): void;
 }
 
 /** Moves documents that fit in memory between this app and others. */

@@ -2,13 +2,13 @@ import type { ClientInput } from './client';
 import type { NoteLabels } from './clientImport/fields';
 import { listNewClients, planImport } from './clientImport/plan';
 import { readClientTable } from './clientImport/table';
-import { runTaskSync } from './clientImport/task';
+import { runWithoutPausing } from './clientImport/pausable';
 
 /**
  * Returns the clients that `text` adds to an empty app under the detected column mapping. `labels`
  * precede the values that move to the notes. Throws `ClientFileError`.
  */
 export function parseClientCsv(text: string, labels: NoteLabels = {}): ClientInput[] {
-  const table = runTaskSync(readClientTable(text));
-  return listNewClients(runTaskSync(planImport(table, [], labels)));
+  const table = runWithoutPausing(readClientTable(text));
+  return listNewClients(runWithoutPausing(planImport(table, [], labels)));
 }

@@ -9,13 +9,13 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Leading apostrophes match too, which makes the escape reversible.
 const UNSAFE_TEXT_PATTERN = /^'*(?:[=+\-@\t\r]|0\d+$|\d{12,}$|\d+e\d+$)/i;
 
-/** Reverses the escape that `encodeCsv` applies to text. */
+/** Reverses the escape that `formatCsvRows` applies to text. */
 export function unescapeCsvText(text: string): string {
   return text.startsWith("'") && UNSAFE_TEXT_PATTERN.test(text) ? text.slice(1) : text;
 }
 
-/** Encodes rows as a spreadsheet in `locale` expects: with semicolons if decimals use a comma. */
-export function encodeCsv(rows: readonly (readonly CsvCell[])[], locale: string): Uint8Array {
+/** Formats rows as a spreadsheet in `locale` expects: with semicolons if decimals use a comma. */
+export function formatCsvRows(rows: readonly (readonly CsvCell[])[], locale: string): string {
   const decimalSeparator = getDecimalSeparator(locale);
 
   function formatCell(cell: CsvCell): string {
@@ -23,10 +23,13 @@ export function encodeCsv(rows: readonly (readonly CsvCell[])[], locale: string)
     return cell !== null && UNSAFE_TEXT_PATTERN.test(cell) ? `'${cell}` : (cell ?? '');
   }
 
-  const text = Papa.unparse(
+  return Papa.unparse(
     rows.map((row) => row.map(formatCell)),
     { delimiter: decimalSeparator === ',' ? ';' : ',' },
   );
-  // Without the mark, Excel reads the file in the system's legacy code page.
-  return new TextEncoder().encode(BYTE_ORDER_MARK + text);
+}
+
+/** Joins results of `formatCsvRows`. Without the mark, Excel would assume a legacy code page. */
+export function encodeCsvFile(chunks: readonly string[]): Uint8Array {
+  return new TextEncoder().encode(BYTE_ORDER_MARK + chunks.join('\r\n'));
 }

@@ -5,7 +5,7 @@ jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 let statement, connection;
 beforeEach(async () => {
-  statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn() };
+  statement = { executeForRawResultAsync: jest.fn(), finalizeAsync: jest.fn().mockResolvedValue() };
   openDatabaseAsync.mockResolvedValue({ prepareAsync: async () => statement });
   connection = await openExpoConnection();
 });

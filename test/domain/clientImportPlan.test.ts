@@ -1,6 +1,6 @@
 import { planImport } from '../../src/domain/clientImport/plan';
 import { readClientTable } from '../../src/domain/clientImport/table';
-import { runTaskSync } from '../../src/domain/clientImport/task';
+import { runWithoutPausing } from '../../src/domain/clientImport/pausable';
 
 const ANA = {
   name: 'Ana Ruiz',
@@ -10,8 +10,10 @@ const ANA = {
 };
 
 function planRows(lines: string[], existingContacts = []) {
-  const table = runTaskSync(readClientTable(['Name,Phone,Email,Address', ...lines].join('\n')));
-  return runTaskSync(planImport(table, existingContacts, {}));
+  const table = runWithoutPausing(
+    readClientTable(['Name,Phone,Email,Address', ...lines].join('\n')),
+  );
+  return runWithoutPausing(planImport(table, existingContacts, {}));
 }
 
 test.each([
@@ -62,7 +64,7 @@ test('row numbers count empty rows but not quoted line breaks', () => {
 });
 
 test('a file without a header keeps every row, even one with a cell that reads Mobile', () => {
-  const table = runTaskSync(readClientTable('Ana;555-0101;Home\nBo;555-0102;Mobile'));
+  const table = runWithoutPausing(readClientTable('Ana;555-0101;Home\nBo;555-0102;Mobile'));
 
   expect(table.headerRowNumber).toBeNull();
   expect(table.rows.map((row) => row.cells[0])).toEqual(['Ana', 'Bo']);

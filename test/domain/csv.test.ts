@@ -1,16 +1,12 @@
 import Papa from 'papaparse';
-import { encodeCsv, unescapeCsvText } from '../../src/domain/csv';
-
-function encodeToText(rows, locale = 'en-US') {
-  return new TextDecoder().decode(encodeCsv(rows, locale));
-}
+import { encodeCsvFile, formatCsvRows, unescapeCsvText } from '../../src/domain/csv';
 
 function encodeCell(text) {
-  return Papa.parse(encodeToText([[text]]), { delimiter: ',' }).data[0][0];
+  return Papa.parse(formatCsvRows([[text]], 'en-US'), { delimiter: ',' }).data[0][0];
 }
 
-test('encodeCsv starts with a UTF-8 byte order mark', () => {
-  expect([...encodeCsv([['名前']], 'ja-JP').slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+test('encodeCsvFile starts with a UTF-8 byte order mark', () => {
+  expect([...encodeCsvFile(['名前']).slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
 });
 
 test.each([
@@ -18,8 +14,8 @@ test.each([
   ['es-MX', 'Fuel,1234.5'],
   ['es-ES', 'Fuel;1234,5'],
   ['fr-FR', 'Fuel;1234,5'],
-])('encodeCsv uses the separators of %s', (locale, expectedText) => {
-  expect(encodeToText([['Fuel', 1234.5]], locale)).toBe(expectedText);
+])('formatCsvRows uses the separators of %s', (locale, expectedText) => {
+  expect(formatCsvRows([['Fuel', 1234.5]], locale)).toBe(expectedText);
 });
 
 test.each([
@@ -31,7 +27,7 @@ test.each([
   '0042',
   '123456789012345678',
   '12E3',
-])('encodeCsv keeps %j as text', (text) => {
+])('formatCsvRows keeps %j as text', (text) => {
   expect(encodeCell(text)).toBe(`'${text}`);
 });
 

@@ -2,25 +2,17 @@ import fc from 'fast-check';
 import JSZip from 'jszip';
 import { clientFormSchema } from '../../src/domain/client';
 import { LANGUAGES } from '../../src/domain/language';
-import {
-  importClients,
-  previewClientImport,
-  readClientFile,
-} from '../../src/services/clientImport/importClients';
-import { shareClientCsv } from '../../src/services/exports/shareClientCsv';
+import { exportClients } from '../../src/services/exports/exportClients';
+import { readClientFile } from '../../src/services/importClients';
+import { CancelledError } from '../../src/services/task';
 import { listClientExportRows } from '../../src/storage/clientContacts';
-import { buildClientCsv, readClientFixture } from '../support/clientCsv';
+import { buildClientCsv, buildDocument, importFile, readClientFixture } from '../support/clientCsv';
+import { createTask } from '../support/createTask';
 import { createTestContext, type TestContext } from '../support/createTestContext';
 import { seedClient } from '../support/seed';
 
-function buildDocument(content: string | Uint8Array) {
-  const bytes = Buffer.from(content);
-  return { fileName: 'clients.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
-}
-
-async function importFile(context: TestContext, content: string | Uint8Array, options = {}) {
-  const table = await readClientFile(buildDocument(content), options);
-  return importClients(context, await previewClientImport(context, table, options), options);
+function readDocument(document) {
+  return readClientFile(document, createTask());
 }
 
 function readClients(context: TestContext) {
@@ -33,8 +25,7 @@ describe('export followed by import', () => {
     const target = await createTestContext();
     for (const client of clients) await seedClient(source, client);
 
-    await shareClientCsv(source);
-    await importFile(target, source.documentExchange.sharedDocuments[0].bytes);
+    await importFile(target, (await exportClients(source, createTask())).bytes);
 
     expect(await readClients(target)).toEqual(await readClients(source));
   }
@@ -104,16 +95,14 @@ describe('importClients', () => {
     expect(await readClients(context)).toEqual([]);
   });
 
-  test.each(['reading', 'checking', 'saving'])(
-    'an abort while %s saves no client',
-    async (phase) => {
+  test.each(['readingFile', 'checkingRows', 'savingClients'])(
+    'a cancellation in step %s saves no client',
+    async (step) => {
       const context = await createTestContext();
-      const controller = new AbortController();
-      const onProgress = (progress) => progress.phase === phase && controller.abort();
 
-      await expect(
-        importFile(context, buildClientCsv(6000), { signal: controller.signal, onProgress }),
-      ).rejects.toThrow(`aborted in phase ${phase}`);
+      await expect(importFile(context, buildClientCsv(6000), createTask(step))).rejects.toThrow(
+        CancelledError,
+      );
       expect(await readClients(context)).toEqual([]);
     },
   );
@@ -129,11 +118,11 @@ describe('readClientFile', () => {
     ['a header without rows', 'empty', 'Name,Phone\n,\n'],
     ['50,001 rows', 'tooManyRows', buildClientCsv(50_001)],
   ])('refuses %s as %s', async (_description, code, content) => {
-    await expect(readClientFile(buildDocument(content))).rejects.toMatchObject({ code });
+    await expect(readDocument(buildDocument(content))).rejects.toMatchObject({ code });
   });
 
   test('accepts 50,000 rows', async () => {
-    const table = await readClientFile(buildDocument(buildClientCsv(50_000)));
+    const table = await readDocument(buildDocument(buildClientCsv(50_000)));
 
     expect(table.rows).toHaveLength(50_000);
   });
@@ -142,18 +131,18 @@ describe('readClientFile', () => {
     const archive = new JSZip().file('xl/workbook.xml', '<workbook/>');
     const document = buildDocument(await archive.generateAsync({ type: 'uint8array' }));
 
-    await expect(readClientFile(document)).rejects.toMatchObject({ code: 'notCsv' });
+    await expect(readDocument(document)).rejects.toMatchObject({ code: 'notCsv' });
   });
 
   test('refuses more than 20 MB without reading it', async () => {
     const document = { fileName: 'a.csv', sizeBytes: 20 * 1024 * 1024 + 1, readBytes: jest.fn() };
 
-    await expect(readClientFile(document)).rejects.toMatchObject({ code: 'tooLarge' });
+    await expect(readDocument(document)).rejects.toMatchObject({ code: 'tooLarge' });
     expect(document.readBytes).not.toHaveBeenCalled();
   });
 
   test('names the row of an unclosed quote', async () => {
-    await expect(readClientFile(buildDocument('Name\nAna\n"Bo\nCy'))).rejects.toMatchObject({
+    await expect(readDocument(buildDocument('Name\nAna\n"Bo\nCy'))).rejects.toMatchObject({
       code: 'malformedQuote',
       rowNumber: 3,
     });

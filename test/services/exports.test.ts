@@ -4,16 +4,16 @@ import { sumBy } from '../../src/domain/collections';
 import { toMicro } from '../../src/domain/quantity';
 import { updateChemical } from '../../src/services/chemicals';
 import { updateClient } from '../../src/services/clients';
-import { shareCsvExport } from '../../src/services/exports/shareCsvExport';
+import { exportReport } from '../../src/services/exports/exportReport';
 import { getReport } from '../../src/storage/reports';
 import { businessArbitrary, createContextWithBusiness } from '../support/businessArbitrary';
+import { createTask } from '../support/createTask';
 import { createTestContext } from '../support/createTestContext';
 import { runJobToCompletion } from '../support/jobs';
 import { buildClientInput, seedChemical, seedJob, seedPayment, seedUsage } from '../support/seed';
 
 async function readExport(context, kind, period = '2027') {
-  await shareCsvExport(context, kind, period);
-  const { bytes } = context.documentExchange.sharedDocuments.at(-1);
+  const { bytes } = await exportReport(context, kind, period, createTask());
   return Papa.parse(new TextDecoder().decode(bytes), { header: true }).data;
 }
 

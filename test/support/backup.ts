@@ -9,6 +9,7 @@ import { addPhoto } from '../../src/services/photos';
 import { generateSampleData } from '../../src/services/sample/generateSampleData';
 import { readAllTables } from '../../src/storage/allTables';
 import type { NamedBytes } from '../fakes/FakeBackupStore';
+import { createTask } from './createTask';
 import { createTestContext, type TestContext } from './createTestContext';
 import { seedClient, seedJob } from './seed';
 
@@ -16,15 +17,6 @@ export const BACKUP_FILE_NAME = 'backup-20270315-0900.zip';
 
 /** Each part then holds its JSON document and two photos. */
 export const TWO_PHOTOS_PER_PART = { partEntryCount: 4 };
-
-/** Builds a task that is cancelled when it reaches `cancelledStep`. */
-export function createTask(cancelledStep?: string) {
-  const controller = new AbortController();
-  return {
-    signal: controller.signal,
-    onProgress: ({ step }) => step === cancelledStep && controller.abort(),
-  };
-}
 
 /** Builds a phone with one client, one job and `photoCount` distinct photos. */
 export async function createSeededContext(photoCount = 2, clientName = 'Ana Ruiz') {

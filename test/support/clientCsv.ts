@@ -1,5 +1,12 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import type { ServiceContext } from '../../src/services/context';
+import {
+  importClients,
+  previewClientImport,
+  readClientFile,
+} from '../../src/services/importClients';
+import { createTask } from './createTask';
 
 export function readClientFixture(name: string) {
   return readFileSync(path.join(__dirname, '../fixtures/clients', `${name}.csv`), 'utf8');
@@ -12,4 +19,18 @@ export function buildClientCsv(rowCount: number) {
     return `Client ${number},+1 512 ${5_000_000 + number},client${number}@example.com`;
   });
   return ['Name,Phone,Email', ...rows].join('\n');
+}
+
+export function buildDocument(content: string | Uint8Array) {
+  const bytes = Buffer.from(content);
+  return { fileName: 'clients.csv', sizeBytes: bytes.length, readBytes: async () => bytes };
+}
+
+export async function importFile(
+  context: ServiceContext,
+  content: string | Uint8Array,
+  task = createTask(),
+) {
+  const table = await readClientFile(buildDocument(content), task);
+  return importClients(context, await previewClientImport(context, table, task), task);
 }

@@ -21,6 +21,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Closing then asks before it discards the input. */
   isDirty?: boolean;
+  /** A swipe or a tap outside then does not close the sheet. */
+  isPersistent?: boolean;
   /** Stays above the scrolling body. The sheet then keeps its full height as results change. */
   searchField?: ReactNode;
   footer?: ReactNode;
@@ -29,13 +31,14 @@ export interface SheetProps {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingBottom: SPACING.xs },
-  fixedPart: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  fixedPart: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
 
 function SheetLayer({
   title,
   onClose,
   isDirty,
+  isPersistent,
   searchField,
   footer,
   children,
@@ -69,6 +72,7 @@ function SheetLayer({
         <Pressable
           aria-hidden
           tabIndex={-1}
+          disabled={isPersistent}
           style={StyleSheet.absoluteFill}
           onPress={requestClose}
         />
@@ -78,7 +82,7 @@ function SheetLayer({
         accessibilityRole={null}
         accessibilityLabel={null}
         bottomInset={keyboardHeight}
-        enablePanDownToClose={!isDirty}
+        enablePanDownToClose={!isDirty && !isPersistent}
         enableContentPanningGesture={false}
         onClose={onClose}
         backgroundComponent={SheetBackground}
@@ -113,7 +117,11 @@ function SheetLayer({
             </Row>
             {searchField && <Column style={styles.fixedPart}>{searchField}</Column>}
             <SheetBody>{children}</SheetBody>
-            {footer && <Column style={styles.fixedPart}>{footer}</Column>}
+            {footer && (
+              <Column gap="sm" style={styles.fixedPart}>
+                {footer}
+              </Column>
+            )}
           </View>
         </BottomSheetView>
       </BottomSheet>

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import styled from 'styled-components/native';
@@ -6,6 +6,7 @@ import { RADIUS } from '../../theme/metrics';
 import { getColor } from '../../theme/theme';
 import { Card } from '../Card';
 import { Column } from '../Stack';
+import { useDelay } from '../useDelay';
 
 /** Most reads finish sooner than this, and then no skeleton flashes. */
 const REVEAL_DELAY_MS = 200;
@@ -19,12 +20,7 @@ const Line = styled.View<{ $widthPercent: number }>`
 
 export function Skeleton(): ReactElement | null {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), REVEAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useDelay(REVEAL_DELAY_MS);
 
   if (!isVisible) return null;
   return (

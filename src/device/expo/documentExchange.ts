@@ -24,6 +24,7 @@ export const expoDocumentExchange: DocumentExchange = {
       fileName: asset.name,
       sizeBytes: cachedCopy.size,
       readBytes: () => consumeFile(cachedCopy),
+      discard: () => deleteIfExists(cachedCopy),
     };
   },
 };

@@ -13,7 +13,8 @@ export async function openExpoConnection(): Promise<SqlConnection> {
       const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(parameters);
       return await result.getAllAsync();
     } finally {
-      await statement.finalizeAsync();
+      // After a failed statement, finalizing fails too, and must not replace the first error.
+      await statement.finalizeAsync().catch(() => undefined);
     }
   }
 

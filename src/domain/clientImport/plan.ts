@@ -13,7 +13,7 @@ import {
 } from './fields';
 import { groupRows, type ParsedRow, type RowFault, type RowGroup } from './rowGroups';
 import type { ClientTable } from './table';
-import { visitInBatches, type Task } from './task';
+import { visitInBatches, type Pausable } from './pausable';
 
 type RowOutcome =
   | { status: 'new'; reason: RowWarning | null }
@@ -62,7 +62,7 @@ export function* planImport(
   table: ClientTable,
   existingContacts: readonly Contact[],
   labels: NoteLabels,
-): Task<PlannedRow[]> {
+): Pausable<PlannedRow[]> {
   // Rows are merged before they are compared, so a second import finds the clients of the first.
   const groups = yield* groupRows(table, [0, 0.7]);
 

@@ -1,7 +1,7 @@
 // Splits CSV text into rows of cells.
 import Papa from 'papaparse';
 import { ClientFileError } from './fileError';
-import type { Task } from './task';
+import type { Pausable } from './pausable';
 
 export interface CsvRow {
   /** Counted from 1 as a spreadsheet does: empty rows count, and quoted line breaks do not. */
@@ -15,7 +15,7 @@ interface CsvRecord {
   endOffset: number;
 }
 
-/** The characters parsed in one step of a task. It exceeds the length of any valid row. */
+/** The characters parsed between two pauses. It exceeds the length of any valid row. */
 export const CHUNK_LENGTH = 256 * 1024;
 
 /** Papa Parse reads a quote after a space as text, so spaces around quoted cells are removed. */
@@ -45,7 +45,7 @@ export function* visitRows(
   text: string,
   delimiter: string,
   visitRow: (row: CsvRow) => void,
-): Task<void> {
+): Pausable<void> {
   const source = trimQuotedCells(text, delimiter);
   let offset = 0;
   let rowNumber = 0;

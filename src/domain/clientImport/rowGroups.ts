@@ -5,7 +5,7 @@ import { buildMatchKeys, ContactIndex, type MatchKeys } from './ContactIndex';
 import { createDetailsReader, type ClientDetails } from './details';
 import { selectContact, type Contact } from './fields';
 import type { ClientTable } from './table';
-import { visitInBatches, type ProgressRange, type Task } from './task';
+import { visitInBatches, type ProgressRange, type Pausable } from './pausable';
 
 export type RowFault = 'extraCells' | 'missingName' | 'nameTooLong' | 'totalRow';
 
@@ -30,7 +30,7 @@ function hasOnlyName({ phone, email, address }: Contact): boolean {
 export function* groupRows(
   { columns, rows }: ClientTable,
   progressRange: ProgressRange,
-): Task<RowGroup[]> {
+): Pausable<RowGroup[]> {
   const readDetails = createDetailsReader(columns);
   const isExport = isExportLayout(columns);
   const groups: RowGroup[] = [];

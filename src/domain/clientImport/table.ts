@@ -2,7 +2,7 @@ import { detectColumns, type ImportColumn } from './columns';
 import { ClientFileError, MAX_ROW_COUNT } from './fileError';
 import { detectTableFormat } from './header';
 import { visitRows, type CsvRow } from './records';
-import type { Task } from './task';
+import type { Pausable } from './pausable';
 
 export interface ClientTable {
   /** Null if no header was recognized. Every row is then data. */
@@ -20,7 +20,7 @@ function repeatsHeader({ cells }: CsvRow, header: CsvRow): boolean {
 }
 
 /** Reads the data rows and detects the column mapping. Throws `ClientFileError`. */
-export function* readClientTable(text: string): Task<ClientTable> {
+export function* readClientTable(text: string): Pausable<ClientTable> {
   if (text.includes('\0')) throw new ClientFileError('notCsv', 'text contains a NUL character');
   const source = text.replace(/\ufeff/g, '').replace(/\r\n?/g, '\n');
   const { delimiter, header } = detectTableFormat(source);

@@ -8,14 +8,15 @@ import { Fab } from '../../components/controls/Fab';
 import { OverflowMenu } from '../../components/controls/OverflowMenu';
 import { SearchField } from '../../components/controls/SearchField';
 import { ListRow } from '../../components/ListRow';
+import { ProgressSheet } from '../../components/overlays/ProgressSheet';
 import { ListHeader } from '../../components/PagedList';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
 import { useClientList, useHasClients } from '../../hooks/clients';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useDocumentShare } from '../../hooks/useDocumentShare';
 import { joinDetails } from '../../i18n/joinDetails';
-import { useRuntime } from '../../providers/RuntimeProvider';
-import { shareClientCsv } from '../../services/exports/shareClientCsv';
+import { exportClients } from '../../services/exports/exportClients';
 import type { ClientFilter } from '../../storage/clients';
 
 const NO_FILTER: ClientFilter = { query: '', hasOpenJobs: false };
@@ -63,7 +64,7 @@ function ClientList(): ReactElement {
 export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { context } = useRuntime();
+  const { progress, shareDocument } = useDocumentShare();
   const isEmpty = useHasClients().data === false;
   const openNewClient = (): void => navigation.navigate('NewClient');
   const openImport = (): void => navigation.navigate('ClientImport');
@@ -80,7 +81,7 @@ export function ClientsScreen(): ReactElement {
             {
               icon: 'share-outline',
               label: t('clientCsv.export'),
-              onPress: () => shareClientCsv(context),
+              onPress: () => shareDocument(t('clientCsv.export'), exportClients),
               isHidden: isEmpty,
             },
           ]}
@@ -104,6 +105,7 @@ export function ClientsScreen(): ReactElement {
           <Fab label={t('clients.new')} onPress={openNewClient} />
         </>
       )}
+      {progress && <ProgressSheet {...progress} />}
     </Screen>
   );
 }

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/controls/IconButton';
 import { OverflowMenu } from '../../components/controls/OverflowMenu';
 import { MonthStepper, Stepper } from '../../components/controls/Stepper';
+import { ProgressSheet } from '../../components/overlays/ProgressSheet';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { Column, Row } from '../../components/Stack';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { getYear, type Period } from '../../domain/dates';
 import { useReport } from '../../hooks/reports';
-import { useFormatter, useRuntime } from '../../providers/RuntimeProvider';
-import { CSV_EXPORT_KINDS, shareCsvExport } from '../../services/exports/shareCsvExport';
+import { useDocumentShare } from '../../hooks/useDocumentShare';
+import { useFormatter } from '../../providers/RuntimeProvider';
+import { exportReport, REPORT_EXPORT_KINDS } from '../../services/exports/exportReport';
 import { ConsumptionCard, ExpensesCard, JobCountCard, TopClientsCard } from './BreakdownCards';
 import { DebtorsCard } from './Debtors';
 import { ProfitCard, ReceivedCard, RevenueCard } from './MoneyCards';
@@ -23,7 +25,7 @@ const EXPORT_ICONS = {
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { context } = useRuntime();
+  const { progress, shareDocument } = useDocumentShare();
   const { today, formatDate } = useFormatter();
   const [selectedPeriod, setSelectedPeriod] = useState<Period | null>(null);
   const year = String(getYear(selectedPeriod ?? today));
@@ -63,10 +65,13 @@ export function ReportsScreen(): ReactElement {
             icon="share-outline"
             variant="filled"
             title={t('exports.title', { period: month ? formatDate(month, 'monthYear') : year })}
-            items={CSV_EXPORT_KINDS.map((kind) => ({
+            items={REPORT_EXPORT_KINDS.map((kind) => ({
               icon: EXPORT_ICONS[kind],
               label: t(`exports.${kind}`),
-              onPress: () => shareCsvExport(context, kind, period),
+              onPress: () =>
+                shareDocument(t(`exports.${kind}`), (context, task) =>
+                  exportReport(context, kind, period, task),
+                ),
             }))}
           />
         </>
@@ -99,6 +104,7 @@ export function ReportsScreen(): ReactElement {
           <QueryFallback query={query} />
         )}
       </ScrollBody>
+      {progress && <ProgressSheet {...progress} />}
     </Screen>
   );
 }

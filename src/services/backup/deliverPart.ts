@@ -4,7 +4,7 @@ import type { PickedDirectory, ReadableFile } from '../../device/BackupStore';
 import { updateSettingsRow } from '../../storage/settings';
 import type { ServiceContext } from '../context';
 import { BackupError } from './errors';
-import { CancelledError, runTask, type ProgressReporter, type Task } from './task';
+import { CancelledError, runTask, type ProgressReporter, type Task } from '../task';
 import type { WrittenPart } from './writePart';
 
 const CHUNK_BYTES = 2 * 1024 * 1024;

@@ -20,7 +20,7 @@ import {
 } from './matchParts';
 import { openArchive, type Archive } from './openArchive';
 import { parseTables } from './parseTables';
-import { runTask, type ProgressReporter, type Task } from './task';
+import { runTask, type ProgressReporter, type Task } from '../task';
 
 /** A validated backup, with the figures that the confirmation shows. */
 export interface InspectedBackup {

@@ -7,7 +7,7 @@ import { getTable, TABLE_NAMES, type TableName } from '../../storage/allTables';
 import { listBackupColumns, type BackupTables } from './backupTables';
 import { assertIntact } from './errors';
 import { parseIntact, timestampSchema, type DataDocument } from './format';
-import type { ProgressReporter } from './task';
+import type { ProgressReporter } from '../task';
 
 const ROW_BATCH_SIZE = 500;
 

@@ -14,7 +14,7 @@ import {
   type PartPlan,
   type PhotoFile,
 } from './partPlan';
-import { runTask, type ProgressReporter, type Task } from './task';
+import { runTask, type ProgressReporter, type Task } from '../task';
 
 export interface ExportPlan {
   exportedAt: string;

@@ -5,7 +5,7 @@ import { deleteUnusedPhotoDirectories } from './cleanup';
 import { attributeErrors } from './errors';
 import { MAX_PHOTO_BYTES } from './format';
 import type { InspectedBackup } from './inspectBackup';
-import { buildPhotoProgress, runTask, type ProgressReporter, type Task } from './task';
+import { buildPhotoProgress, runTask, type ProgressReporter, type Task } from '../task';
 import { readZipEntry } from './zip/readZip';
 
 async function extractPhotos(

@@ -4,7 +4,7 @@ import type { ServiceContext } from '../context';
 import { buildPhotoEntryName } from './format';
 import type { PartPlan } from './partPlan';
 import type { ExportPlan } from './planExport';
-import { buildPhotoProgress, runTask, type Task } from './task';
+import { buildPhotoProgress, runTask, type Task } from '../task';
 import { createZipWriter } from './zip/writeZip';
 
 /** A complete ZIP file in the cache, ready to be shared or saved. */

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
+import { mapKeys } from '../../domain/collections';
 import type { CsvCell } from '../../domain/csv';
 import type { LocalDateTime } from '../../domain/dates';
+import { APPLICATION_METHODS, JOB_STATUSES } from '../../domain/enums';
 import { MINOR_PER_MAJOR } from '../../domain/money';
-import { MICRO_PER_UNIT } from '../../domain/quantity';
+import { MICRO_PER_UNIT, UNITS } from '../../domain/quantity';
 import type { FieldName } from '../../i18n/catalogs';
 import type { Formatter } from '../../i18n/formatter';
 import type { ApplicationRow, JobExportRow } from '../../storage/exports';
@@ -28,12 +30,15 @@ export function listApplicationColumns({
   formatter,
   getLookupName,
 }: Localization): CsvColumn<ApplicationRow>[] {
+  const statusLabels = mapKeys(JOB_STATUSES, (status) => t(`status.${status}`));
+  const unitLabels = mapKeys(UNITS, (unit) => t(`units.${unit}`));
+  const methodLabels = mapKeys(APPLICATION_METHODS, (method) => t(`applicationMethods.${method}`));
   return [
     ['date', (row) => row.date],
     ['startedAt', (row) => toDateTimeCell(row.startedAt)],
     ['finishedAt', (row) => toDateTimeCell(row.finishedAt)],
     ['reportNumber', (row) => row.reportNumber],
-    ['status', (row) => t(`status.${row.status}`)],
+    ['status', (row) => statusLabels[row.status]],
     ['client', (row) => row.clientName],
     ['clientAddress', (row) => row.clientAddress],
     ['location', (row) => row.location],
@@ -44,13 +49,13 @@ export function listApplicationColumns({
     ['activeIngredient', (row) => row.activeIngredient],
     ['concentration', (row) => row.concentration],
     ['quantity', (row) => row.quantityMicro / MICRO_PER_UNIT],
-    ['unit', (row) => t(`units.${row.unit}`)],
+    ['unit', (row) => unitLabels[row.unit]],
     ['mixRate', (row) => formatter.formatMixRate(row, row.enteredUnit)],
     [
       'mixVolume',
       (row) => row.mixRateUnit && formatter.formatQuantity(row.enteredMicro, row.enteredUnit),
     ],
-    ['method', (row) => row.method && t(`applicationMethods.${row.method}`)],
+    ['method', (row) => row.method && methodLabels[row.method]],
     ['areasTreated', (row) => row.areasTreated],
     ['areaSize', (row) => row.areaSize],
     ['lotNumber', (row) => row.lotNumber],

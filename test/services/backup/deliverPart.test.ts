@@ -3,10 +3,10 @@ import { getSettings } from '../../../src/storage/settings';
 import {
   BACKUP_FILE_NAME,
   createSeededContext,
-  createTask,
   TWO_PHOTOS_PER_PART,
   writeFirstPart,
 } from '../../support/backup';
+import { createTask } from '../../support/createTask';
 
 async function getLastBackupAt(context) {
   return (await context.database.runQuery(getSettings)).lastBackupAt;

@@ -2,12 +2,12 @@ import { sql } from 'drizzle-orm';
 import { buildPartPlan, EXPORT_LIMITS, splitPhotos } from '../../../src/services/backup/partPlan';
 import {
   createSeededContext,
-  createTask,
   exportFiles,
   TWO_PHOTOS_PER_PART,
   unzipEntries,
   writeFirstPart,
 } from '../../support/backup';
+import { createTask } from '../../support/createTask';
 
 test('the file is named by the local time, and holds data.json and each photo', async () => {
   const context = await createSeededContext();

@@ -4,7 +4,6 @@ import {
   BACKUP_FILE_NAME,
   createSampleContext,
   createSeededContext,
-  createTask,
   editDocument,
   exportFiles,
   inspectFiles,
@@ -13,6 +12,7 @@ import {
   unzipEntries,
   zipEntries,
 } from '../../support/backup';
+import { createTask } from '../../support/createTask';
 
 /** The uncompressed size precedes the name by this many bytes in a central directory record. */
 const SIZE_TO_NAME_BYTES = 22;

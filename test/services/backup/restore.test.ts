@@ -5,7 +5,6 @@ import {
   BACKUP_FILE_NAME,
   createSampleContext,
   createSeededContext,
-  createTask,
   exportFiles,
   inspectFiles,
   readAllData,
@@ -14,6 +13,7 @@ import {
   unzipEntries,
   zipEntries,
 } from '../../support/backup';
+import { createTask } from '../../support/createTask';
 
 let target;
 beforeEach(async () => {

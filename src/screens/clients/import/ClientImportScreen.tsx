@@ -54,12 +54,10 @@ function FilePrompt({ error, onChooseFile }: FilePromptProps): ReactElement {
 export function ClientImportScreen({ navigation }: ScreenProps<'ClientImport'>): ReactElement {
   const { t } = useTranslation();
   const { showSnackbar } = useOverlays();
-  const { result, progress, chooseFile, changeColumns, saveClients, cancelStep } = useClientImport(
-    (count) => {
-      showSnackbar(t('clientCsv.imported', { count }));
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  );
+  const { result, progress, chooseFile, changeColumns, saveClients } = useClientImport((count) => {
+    showSnackbar(t('clientCsv.imported', { count }));
+    if (navigation.isFocused()) navigation.goBack();
+  });
 
   return (
     <>
@@ -73,14 +71,7 @@ export function ClientImportScreen({ navigation }: ScreenProps<'ClientImport'>):
           onImport={() => saveClients(result)}
         />
       )}
-      {progress && (
-        <ProgressSheet
-          title={t('clientCsv.import')}
-          message={t(`clientCsv.progress.${progress.phase}`)}
-          fraction={progress.fraction}
-          onCancel={cancelStep}
-        />
-      )}
+      {progress && <ProgressSheet {...progress} />}
     </>
   );
 }

@@ -1,16 +1,18 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ImportColumn } from '../../../domain/clientImport/columns';
 import { ClientFileError } from '../../../domain/clientImport/fileError';
 import type { PlannedRow } from '../../../domain/clientImport/plan';
 import type { ClientTable } from '../../../domain/clientImport/table';
 import { useService } from '../../../hooks/useService';
+import { useTaskRunner, type TaskRunner } from '../../../hooks/useTaskRunner';
 import { useRuntime } from '../../../providers/RuntimeProvider';
 import {
   importClients,
   previewClientImport,
   readClientFile,
-} from '../../../services/clientImport/importClients';
-import type { ImportProgress, ProgressOptions } from '../../../services/clientImport/progress';
+} from '../../../services/importClients';
+import type { Task } from '../../../services/task';
 
 export interface Preview {
   fileName: string;
@@ -18,56 +20,40 @@ export interface Preview {
   plan: PlannedRow[];
 }
 
-interface ClientImport {
+interface ClientImport extends Pick<TaskRunner, 'progress'> {
   /** Null until a file has been read. */
   result: Preview | ClientFileError | null;
-  /** Null unless a long step runs. */
-  progress: ImportProgress | null;
   chooseFile: () => Promise<void>;
   changeColumns: (preview: Preview, columns: ImportColumn[]) => Promise<void>;
   saveClients: (preview: Preview) => Promise<void>;
-  cancelStep: () => void;
 }
 
 /** Runs the steps of an import. A step that is cancelled or fails leaves `result` as it was. */
 export function useClientImport(onImported: (clientCount: number) => void): ClientImport {
+  const { t } = useTranslation();
   const { context } = useRuntime();
+  const { progress, runWithProgress } = useTaskRunner();
   const runImportClients = useService(importClients);
   const [result, setResult] = useState<ClientImport['result']>(null);
-  const [progress, setProgress] = useState<ImportProgress | null>(null);
-  const controllerRef = useRef<AbortController | null>(null);
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  /** Ignores `step` while another runs, so a plan that is being replaced cannot be saved. */
-  async function runStep(step: (options: ProgressOptions) => Promise<void>): Promise<void> {
-    if (controllerRef.current) return;
-    const controller = new AbortController();
-    controllerRef.current = controller;
+  async function runStep(step: (task: Task) => Promise<void>): Promise<void> {
     try {
-      await step({ signal: controller.signal, onProgress: setProgress });
+      await runWithProgress(t('clientCsv.import'), step);
     } catch (error) {
-      if (error instanceof ClientFileError) setResult(error);
-      else if (!controller.signal.aborted) throw error;
-    } finally {
-      controllerRef.current = null;
-      setProgress(null);
+      if (!(error instanceof ClientFileError)) throw error;
+      setResult(error);
     }
   }
 
-  async function showPreview(
-    fileName: string,
-    table: ClientTable,
-    options: ProgressOptions,
-  ): Promise<void> {
-    setResult({ fileName, table, plan: await previewClientImport(context, table, options) });
+  async function showPreview(fileName: string, table: ClientTable, task: Task): Promise<void> {
+    setResult({ fileName, table, plan: await previewClientImport(context, table, task) });
   }
 
   async function chooseFile(): Promise<void> {
     const document = await context.documentExchange.pickDocument();
     if (!document) return;
-    await runStep(async (options) =>
-      showPreview(document.fileName, await readClientFile(document, options), options),
+    await runStep(async (task) =>
+      showPreview(document.fileName, await readClientFile(document, task), task),
     );
   }
 
@@ -76,9 +62,8 @@ export function useClientImport(onImported: (clientCount: number) => void): Clie
     progress,
     chooseFile,
     changeColumns: ({ fileName, table }, columns) =>
-      runStep((options) => showPreview(fileName, { ...table, columns }, options)),
+      runStep((task) => showPreview(fileName, { ...table, columns }, task)),
     saveClients: ({ plan }) =>
-      runStep(async (options) => onImported(await runImportClients(plan, options))),
-    cancelStep: () => controllerRef.current?.abort(),
+      runStep(async (task) => onImported(await runImportClients(plan, task))),
   };
 }

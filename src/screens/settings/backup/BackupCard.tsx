@@ -13,7 +13,7 @@ import { ExportSheet } from './ExportSheet';
 import { RestoreSheet } from './RestoreSheet';
 import { useExportFlow } from './useExportFlow';
 import { useRestoreFlow } from './useRestoreFlow';
-import { useTaskRunner } from './useTaskRunner';
+import { useBackupTasks } from './useBackupTasks';
 
 function getStatusStyle(isDue: boolean, wasExported: boolean): BadgeStyle {
   if (isDue) return { tone: 'warning', icon: 'warning-outline' };
@@ -48,9 +48,9 @@ function ExportStatus(): ReactElement {
 
 export function BackupCard(): ReactElement {
   const { t } = useTranslation();
-  const { progress, runWithProgress } = useTaskRunner();
-  const { startExport, exportSheet } = useExportFlow(runWithProgress);
-  const { startRestore, restoreSheet } = useRestoreFlow(runWithProgress);
+  const { progress, runBackupTask } = useBackupTasks();
+  const { startExport, exportSheet } = useExportFlow(runBackupTask);
+  const { startRestore, restoreSheet } = useRestoreFlow(runBackupTask);
 
   return (
     <Card>

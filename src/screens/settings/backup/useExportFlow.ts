@@ -6,10 +6,10 @@ import { useRuntime } from '../../../providers/RuntimeProvider';
 import { savePart, sharePart } from '../../../services/backup/deliverPart';
 import type { PartPlan } from '../../../services/backup/partPlan';
 import { planExport, type ExportPlan } from '../../../services/backup/planExport';
-import type { Task } from '../../../services/backup/task';
+import type { Task } from '../../../services/task';
 import { writePart } from '../../../services/backup/writePart';
 import type { ExportSheetProps, ReadyPart } from './ExportSheet';
-import type { RunWithProgress } from './useTaskRunner';
+import type { RunBackupTask } from './useBackupTasks';
 
 interface ExportFlow {
   startExport: () => Promise<void>;
@@ -18,7 +18,7 @@ interface ExportFlow {
 }
 
 /** Writes one part at a time, and waits for the user to share or save it before the next. */
-export function useExportFlow(runWithProgress: RunWithProgress): ExportFlow {
+export function useExportFlow(runBackupTask: RunBackupTask): ExportFlow {
   const { t } = useTranslation();
   const { context } = useRuntime();
   const { askConfirmation } = useOverlays();
@@ -38,7 +38,7 @@ export function useExportFlow(runWithProgress: RunWithProgress): ExportFlow {
   }
 
   function startExport(): Promise<void> {
-    return runWithProgress(t('backup.exporting'), async (task) => {
+    return runBackupTask(t('backup.exporting'), async (task) => {
       const plan = await planExport(context, task);
       await preparePart(plan, plan.parts[0], plan.missingPhotoCount, task);
     });
@@ -52,7 +52,7 @@ export function useExportFlow(runWithProgress: RunWithProgress): ExportFlow {
   async function saveReadyPart(ready: ReadyPart): Promise<void> {
     const directory = await context.backupStore.pickDirectory();
     if (!directory) return;
-    await runWithProgress(t('backup.saving'), async (task) => {
+    await runBackupTask(t('backup.saving'), async (task) => {
       await runSavePart(ready.part, directory, task);
       // This frees the space for the next part. A receiving app may still be reading a shared one.
       if (!ready.isShared) await ready.part.file.delete().catch(console.warn);
@@ -86,7 +86,7 @@ export function useExportFlow(runWithProgress: RunWithProgress): ExportFlow {
       onNextPart:
         nextPart &&
         (() =>
-          runWithProgress(t('backup.exporting'), (task) =>
+          runBackupTask(t('backup.exporting'), (task) =>
             preparePart(plan, nextPart, ready.missingPhotoCount, task),
           )),
       onClose: () => (isPartlyDelivered ? void confirmStop(ready) : setReadyPart(null)),

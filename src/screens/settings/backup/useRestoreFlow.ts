@@ -6,7 +6,7 @@ import { useRuntime } from '../../../providers/RuntimeProvider';
 import { inspectBackup, type InspectedBackup } from '../../../services/backup/inspectBackup';
 import { restoreBackup } from '../../../services/backup/restoreBackup';
 import type { RestoreSheetProps } from './RestoreSheet';
-import type { RunWithProgress } from './useTaskRunner';
+import type { RunBackupTask } from './useBackupTasks';
 
 interface RestoreFlow {
   startRestore: () => Promise<void>;
@@ -15,7 +15,7 @@ interface RestoreFlow {
 }
 
 /** Picks and validates a backup, then restores it once the user confirms. */
-export function useRestoreFlow(runWithProgress: RunWithProgress): RestoreFlow {
+export function useRestoreFlow(runBackupTask: RunBackupTask): RestoreFlow {
   const { t } = useTranslation();
   const { context } = useRuntime();
   const { showSnackbar } = useOverlays();
@@ -30,7 +30,7 @@ export function useRestoreFlow(runWithProgress: RunWithProgress): RestoreFlow {
   async function startRestore(): Promise<void> {
     const pickedArchives = await context.backupStore.pickArchives();
     if (pickedArchives.length === 0) return;
-    await runWithProgress(t('backup.inspecting'), async (task) => {
+    await runBackupTask(t('backup.inspecting'), async (task) => {
       try {
         setBackup(await inspectBackup(context, pickedArchives, task));
       } catch (error) {
@@ -42,7 +42,7 @@ export function useRestoreFlow(runWithProgress: RunWithProgress): RestoreFlow {
 
   function replaceData(confirmedBackup: InspectedBackup): Promise<void> {
     setBackup(null);
-    return runWithProgress(t('backup.restoring'), async (task) => {
+    return runBackupTask(t('backup.restoring'), async (task) => {
       await runRestoreBackup(confirmedBackup, task).finally(endRestore);
       context.haptics.playSuccess();
       // `t` is bound to the language from before the restore.

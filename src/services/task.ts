@@ -1,18 +1,10 @@
-import type { ServiceContext } from '../context';
+import type { Catalog } from '../i18n/catalogs';
+import type { ServiceContext } from './context';
 
 const YIELD_INTERVAL_MS = 100;
 
-/** Each step has a message for users under `backup.steps` in the catalogs. */
-type TaskStep =
-  | 'opening'
-  | 'reading'
-  | 'checking'
-  | 'measuring'
-  | 'writing'
-  | 'finishing'
-  | 'replacing'
-  | 'copying'
-  | 'verifying';
+/** A step is named by its message for users. */
+export type TaskStep = Exclude<keyof Catalog['progress'], 'photos'>;
 
 export type TaskProgress =
   | { step: TaskStep; fraction: number }
@@ -43,7 +35,7 @@ export function buildPhotoProgress(photoIndex: number, photoCount: number): Task
   };
 }
 
-function createProgressReporter({ signal, onProgress }: Task): ProgressReporter {
+export function createProgressReporter({ signal, onProgress }: Task): ProgressReporter {
   let lastStep: TaskProgress['step'] | null = null;
   let lastYieldMs = 0;
 
