@@ -2,15 +2,15 @@
 import { getTableName, is, sql } from 'drizzle-orm';
 import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
-import { insertRows } from './rows';
+import { INSERT_BATCH_SIZE, insertRows } from './rows';
 import * as schema from './schema';
 
 export type TableName = keyof typeof schema;
 export type TableRows = { [Name in TableName]: (typeof schema)[Name]['$inferSelect'][] };
 export type NewTableRows = { [Name in TableName]: (typeof schema)[Name]['$inferInsert'][] };
 
-/** Called after each table. A rejection stops the operation. */
-type TableListener = (completedFraction: number) => Promise<void>;
+/** A rejection stops the operation. */
+type ProgressListener = (completedFraction: number) => Promise<void>;
 
 function listWithAncestors(table: SQLiteTable): SQLiteTable[] {
   const parents = getTableConfig(table).foreignKeys.map((key) => key.reference().foreignTable);
@@ -29,7 +29,7 @@ export function getTable(name: TableName): SQLiteTable {
 }
 
 /** Lists rows in insertion order, on which some screens and the service report depend. */
-export async function readAllTables(db: Db, onTableRead?: TableListener): Promise<TableRows> {
+export async function readAllTables(db: Db, onTableRead?: ProgressListener): Promise<TableRows> {
   const tables: Partial<Record<TableName, unknown[]>> = {};
   for (const [index, name] of TABLE_NAMES.entries()) {
     tables[name] = await db
@@ -44,12 +44,15 @@ export async function readAllTables(db: Db, onTableRead?: TableListener): Promis
 export async function replaceAllTables(
   db: Db,
   tables: NewTableRows,
-  onTableWritten?: TableListener,
+  onBatchWritten?: ProgressListener,
 ): Promise<void> {
   for (const name of [...TABLE_NAMES].reverse()) await db.delete(getTable(name));
   for (const [index, name] of TABLE_NAMES.entries()) {
-    await insertRows(db, getTable(name), tables[name]);
-    await onTableWritten?.((index + 1) / TABLE_NAMES.length);
+    const rows = tables[name];
+    for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
+      await insertRows(db, getTable(name), rows.slice(start, start + INSERT_BATCH_SIZE));
+      await onBatchWritten?.((index + start / rows.length) / TABLE_NAMES.length);
+    }
   }
 }
 

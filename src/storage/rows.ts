@@ -6,7 +6,7 @@ import type { Db } from './database';
 
 type TableWithId = SQLiteTable & { id: SQLiteColumn };
 
-const INSERT_BATCH_SIZE = 1000;
+export const INSERT_BATCH_SIZE = 1000;
 
 export async function findRow<T extends TableWithId>(
   db: Db,
