@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { mapKeys } from '../../domain/collections';
 import { MAX_AMOUNT_MINOR } from '../../domain/money';
 import { MAX_QUANTITY_MICRO } from '../../domain/quantity';
+import { pathDataSchema } from '../../domain/signature';
 import { getTable, TABLE_NAMES, type TableName } from '../../storage/allTables';
 import { listBackupColumns, type BackupTables } from './backupTables';
 import { assertIntact } from './errors';
@@ -10,9 +11,6 @@ import { parseIntact, timestampSchema, type DataDocument } from './format';
 import type { ProgressReporter } from '../task';
 
 const ROW_BATCH_SIZE = 500;
-
-/** One SVG command of a signature, with its integer coordinates. */
-const PATH_COMMAND_PATTERN = /[MLl]-?\d+ -?\d+|S-?\d+( -?\d+){3}|C-?\d+( -?\d+){5}/g;
 
 const dateSchema = z.iso.date();
 const timeSchema = z.iso.time({ precision: -1 });
@@ -33,11 +31,7 @@ const COLUMN_SCHEMAS: Record<string, z.ZodType> = {
   lineCostMinor: z.int().max(MAX_AMOUNT_MINOR),
   // A bare file name, which cannot reach outside the photo directory.
   filePath: z.string().regex(/^\w[\w.-]{0,127}$/),
-  // The native SVG parser throws on malformed path data.
-  pathData: z
-    .string()
-    .startsWith('M')
-    .refine((path) => path.replace(PATH_COMMAND_PATTERN, '') === ''),
+  pathData: pathDataSchema,
 };
 
 function createRowSchema(tableName: TableName): z.ZodType {

@@ -10,8 +10,10 @@ import { FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
 import {
+  appendPoint,
   SIGNATURE_SIZE,
   signatureFormSchema,
+  type Point,
   type SignatureInput,
 } from '../../../domain/signature';
 import { useService } from '../../../hooks/useService';
@@ -36,22 +38,20 @@ function SignatureField({
   const { field, fieldState } = useController({ control: form.control, name: 'pathData' });
   const [padWidth, setPadWidth] = useState(SIGNATURE_SIZE.width);
 
-  function formatPoint({ x, y }: { x: number; y: number }): string {
+  function addPoint({ x, y }: Point, startsStroke: boolean): void {
     const scale = SIGNATURE_SIZE.width / padWidth;
-    return `${Math.round(x * scale)} ${Math.round(y * scale)}`;
+    // Several touch events can arrive between renders, so the path is read from the form.
+    field.onChange(
+      appendPoint(form.getValues('pathData'), { x: x * scale, y: y * scale }, startsStroke),
+    );
   }
-
-  // Several touch events can arrive between renders, so the path is read from the form.
-  const appendToPath = (commands: string): void =>
-    field.onChange(form.getValues('pathData') + commands);
 
   const stroke = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    // The zero-length line draws a dot if the finger does not move.
-    .onBegin((touch) => appendToPath(`M${formatPoint(touch)}l0 0`))
-    .onUpdate((touch) => appendToPath(`L${formatPoint(touch)}`));
+    .onBegin((touch) => addPoint(touch, true))
+    .onUpdate((touch) => addPoint(touch, false));
 
   return (
     <>
