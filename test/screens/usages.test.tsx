@@ -116,3 +116,15 @@ test('Same as last visit leaves out a chemical whose amount is 0', async () => {
   await findControl('$12.00');
   expect(screen.queryByText('Gel bait')).toBeNull();
 });
+
+test('picking the same chemical again keeps the unit of the edited usage', async () => {
+  const chemical = await seedChemical(context);
+  await seedUsage(context, job, chemical, 2);
+  await seedUsage(context, job, chemical, 50, { enteredUnit: 'ml' });
+  await openPendingJob();
+  await tap('$48.00');
+
+  await pickOption('Chemical', 'Deltamethrin 2.5%');
+
+  expect(await findControl('Unit, L')).toBeOnTheScreen();
+});

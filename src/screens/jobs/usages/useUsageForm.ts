@@ -51,6 +51,7 @@ export function useUsageForm(job: Job, usage: UsageWithChemical | undefined): Us
   }
 
   async function selectChemical(selected: Chemical): Promise<void> {
+    if (selected.id === chemical?.id) return;
     const lastUsage = (await findLastUsage(selected.id)) ?? undefined;
     setChemical(selected);
     form.setValue('chemicalId', selected.id, { shouldDirty: true, shouldValidate: true });
