@@ -1,4 +1,4 @@
-import { addToDate, toLocalDateTime, type LocalDate } from '../domain/dates';
+import { addToDate, toLocalDateTime, type LocalDate, type LocalDateTime } from '../domain/dates';
 import type { JobStatus } from '../domain/enums';
 import { assertCompletionDate, assertStatusTransition } from '../domain/jobStatus';
 import type { Db } from '../storage/database';
@@ -20,11 +20,14 @@ async function changeStatus(
   await updateRow(db, jobs, job.id, { ...changes, updatedAt: getTimestamp(context) });
 }
 
-/** A job that was finished before and then reopened keeps its recorded times. */
+/** A reopened job keeps its recorded times, unless it has been rescheduled to a later day. */
 export async function applyStart(context: ServiceContext, db: Db, jobId: string): Promise<void> {
   const job = await getRow(db, jobs, jobId);
-  const startedAt = job.finishedAt ? job.startedAt : toLocalDateTime(context.clock.getNow());
-  await changeStatus(context, db, job, { status: 'in_progress', startedAt });
+  const keepsTimes = job.finishedAt !== null && job.finishedAt >= job.scheduledDate;
+  const times = keepsTimes
+    ? {}
+    : { startedAt: toLocalDateTime(context.clock.getNow()), finishedAt: null };
+  await changeStatus(context, db, job, { status: 'in_progress', ...times });
   await carryOverAreaSize(db, job);
 }
 
@@ -36,11 +39,14 @@ export async function applyCompletion(
 ): Promise<Job | null> {
   const job = await getRow(db, jobs, jobId);
   const today = getToday(context);
+  const now = toLocalDateTime(context.clock.getNow());
+  // The start time is editable, so it can be later than now.
+  const earliestFinish = job.startedAt && job.startedAt > now ? job.startedAt : now;
   assertCompletionDate(job.scheduledDate, today);
   await changeStatus(context, db, job, {
     status: 'completed',
     completedDate: today,
-    finishedAt: job.finishedAt ?? toLocalDateTime(context.clock.getNow()),
+    finishedAt: job.finishedAt ?? earliestFinish,
   });
   await takeRecordCopies(db, job);
   return bookNextVisit(context, db, job, addToDate(today, 1, 'day'));
@@ -83,6 +89,16 @@ export function reopenJob(context: ServiceContext, jobId: string): Promise<void>
   });
 }
 
+/** Times on the old completion date move to the new one, so that the record agrees with itself. */
+function moveVisitTimes(job: Job, newDate: LocalDate): Pick<Job, 'startedAt' | 'finishedAt'> {
+  const moveTime = (dateTime: LocalDateTime | null): LocalDateTime | null =>
+    dateTime?.replace(job.completedDate ?? newDate, newDate) ?? null;
+  const [startedAt, finishedAt] = [moveTime(job.startedAt), moveTime(job.finishedAt)];
+  // Complete was tapped on a later morning, so the real finish time is unknown.
+  const isReversed = startedAt !== null && finishedAt !== null && finishedAt < startedAt;
+  return { startedAt, finishedAt: isReversed ? null : finishedAt };
+}
+
 export function setCompletedDate(
   context: ServiceContext,
   jobId: string,
@@ -91,7 +107,11 @@ export function setCompletedDate(
   return commitChange(context, async (db) => {
     const job = await getRow(db, jobs, jobId);
     assertCompletionDate(job.scheduledDate, completedDate);
-    await updateRow(db, jobs, jobId, { completedDate, updatedAt: getTimestamp(context) });
+    await updateRow(db, jobs, jobId, {
+      ...moveVisitTimes(job, completedDate),
+      completedDate,
+      updatedAt: getTimestamp(context),
+    });
     await deleteSignature(db, jobId);
   });
 }

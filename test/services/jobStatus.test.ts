@@ -113,3 +113,44 @@ test('startJob replaces the start time of a visit that was never finished', asyn
 
   expect(await readJob(context, job.id)).toMatchObject({ startedAt: `${TEST_TODAY}T09:00` });
 });
+
+test('startJob replaces the times of a reopened job that was rescheduled to a later day', async () => {
+  const job = await seedJob(context, {
+    startedAt: '2027-03-01T08:00',
+    finishedAt: '2027-03-01T08:01',
+  });
+
+  await startJob(context, job.id);
+
+  expect(await readJob(context, job.id)).toMatchObject({
+    startedAt: `${TEST_TODAY}T09:00`,
+    finishedAt: null,
+  });
+});
+
+test('markJobCompleted never stores a finish before the start', async () => {
+  const job = await seedJob(context, { status: 'in_progress', startedAt: `${TEST_TODAY}T10:30` });
+
+  await markJobCompleted(context, job.id);
+
+  expect(await readJob(context, job.id)).toMatchObject({ finishedAt: `${TEST_TODAY}T10:30` });
+});
+
+test.each([
+  ['2027-03-12T08:00', { startedAt: '2027-03-10T08:00', finishedAt: '2027-03-10T08:45' }],
+  ['2027-03-10T14:00', { startedAt: '2027-03-10T14:00', finishedAt: null }],
+])(
+  'moving the completion to 10 March for a visit started at %s stores %j',
+  async (startedAt, expectedTimes) => {
+    const job = await seedJob(context, {
+      scheduledDate: '2027-03-10',
+      completedDate: '2027-03-12',
+      startedAt,
+      finishedAt: '2027-03-12T08:45',
+    });
+
+    await setCompletedDate(context, job.id, '2027-03-10');
+
+    expect(await readJob(context, job.id)).toMatchObject(expectedTimes);
+  },
+);

@@ -14,7 +14,7 @@ interface CalendarProps {
   onMonthChange: (month: YearMonth) => void;
   selectedDate: LocalDate | null;
   onSelect: (date: LocalDate) => unknown;
-  minDate?: LocalDate;
+  isSelectable?: (date: LocalDate) => boolean;
   /** Reserves six weeks, so that the month buttons of a sheet stay under the finger. */
   hasFixedHeight?: boolean;
   /** The dates that get a dot, each with the text that a screen reader says for it. */
@@ -42,7 +42,7 @@ export function Calendar({
   onMonthChange,
   selectedDate,
   onSelect,
-  minDate,
+  isSelectable,
   hasFixedHeight,
   marks,
 }: CalendarProps): ReactElement {
@@ -67,7 +67,7 @@ export function Calendar({
         role="radio"
         aria-checked={date === selectedDate}
         aria-label={mark ? `${formatDate(date)}, ${mark}` : formatDate(date)}
-        disabled={minDate !== undefined && date < minDate}
+        disabled={isSelectable?.(date) === false}
         onPress={() => onSelect(date)}
       >
         <Text variant="label" color={foreground} isNumeric maxFontSizeMultiplier={1.5}>

@@ -7,7 +7,7 @@ import { Sheet } from './Sheet';
 interface DateSheetProps {
   title: string;
   value: LocalDate | null;
-  minDate?: LocalDate;
+  isSelectable?: (date: LocalDate) => boolean;
   onSelect: (date: LocalDate) => unknown;
   onClose: () => void;
 }
@@ -15,7 +15,7 @@ interface DateSheetProps {
 export function DateSheet({
   title,
   value,
-  minDate,
+  isSelectable,
   onSelect,
   onClose,
 }: DateSheetProps): ReactElement {
@@ -33,7 +33,7 @@ export function DateSheet({
         month={month}
         onMonthChange={setMonth}
         selectedDate={value}
-        minDate={minDate}
+        isSelectable={isSelectable}
         onSelect={selectDate}
         hasFixedHeight
       />

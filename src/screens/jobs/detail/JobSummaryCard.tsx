@@ -64,7 +64,7 @@ function ContactTiles({ details: { job, client } }: { details: JobDetails }): Re
 
 function CompletedDateRow({ job }: { job: Job }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormatter();
+  const { formatShortDate, today } = useFormatter();
   const confirmSignedChange = useSignatureGuard(job.id);
   const runSetCompletedDate = useService(setCompletedDate);
   const [isOpen, setIsOpen] = useState(false);
@@ -85,7 +85,7 @@ function CompletedDateRow({ job }: { job: Job }): ReactElement {
         <DateSheet
           title={t('fields.completedDate')}
           value={job.completedDate}
-          minDate={job.scheduledDate}
+          isSelectable={(date) => date >= job.scheduledDate && date <= today}
           onSelect={saveDate}
           onClose={() => setIsOpen(false)}
         />
