@@ -1,4 +1,4 @@
-import { and, eq, inArray, notExists, type SQL } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, notExists, type SQL } from 'drizzle-orm';
 import type { Db } from './database';
 import { hasRow } from './rows';
 import {
@@ -96,6 +96,24 @@ export async function countSampleRows(db: Db): Promise<SampleRowCounts> {
     ],
     keptCount: sampleCount - clientCount - chemicalIds.length,
   };
+}
+
+/** A later stock count already states what is on the shelf, so these usages must return nothing. */
+export async function deleteSampleUsagesBeforeCount(db: Db): Promise<void> {
+  const sampleJobIds = db.select({ id: jobs.id }).from(jobs).where(eq(jobs.isSample, true));
+  const laterCounts = db
+    .select()
+    .from(stockAdjustments)
+    .where(
+      and(
+        eq(stockAdjustments.chemicalId, chemicalUsages.chemicalId),
+        eq(stockAdjustments.reason, 'manual'),
+        gt(stockAdjustments.at, chemicalUsages.usedAt),
+      ),
+    );
+  await db
+    .delete(chemicalUsages)
+    .where(and(inArray(chemicalUsages.jobId, sampleJobIds), exists(laterCounts)));
 }
 
 /** Call this once the sample jobs are gone. Rows that are still referred to become the user's own. */

@@ -4,6 +4,7 @@ import { updateJob } from '../../src/services/jobs';
 import { addPhoto } from '../../src/services/photos';
 import { generateSampleData } from '../../src/services/sample/generateSampleData';
 import { removeSampleData } from '../../src/services/sample/removeSampleData';
+import { adjustStock } from '../../src/services/stock';
 import { countLowChemicals } from '../../src/storage/chemicals';
 import { getReport } from '../../src/storage/reports';
 import * as schema from '../../src/storage/schema';
@@ -124,4 +125,17 @@ test('a sample job whose form was saved survives removal with a report number', 
   expect(await readRows(context, jobRecords)).toMatchObject([
     { jobId: sampleJob.id, reportNumber: 1 },
   ]);
+});
+
+test('removal keeps a stock that the user counted after the sample usage', async () => {
+  const context = await createSampleContext();
+  const [sampleJob] = await readRows(context, jobs);
+  const chemical = await seedChemical(context);
+  await seedUsage(context, sampleJob, chemical, 3);
+  context.clock.setNow('2027-03-15T10:00');
+  await adjustStock(context, chemical.id, toMicro(0.5));
+
+  await removeSampleData(context);
+
+  expect(await readRows(context, chemicals)).toMatchObject([{ stockMicro: toMicro(0.5) }]);
 });

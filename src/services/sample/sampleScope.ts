@@ -19,16 +19,15 @@ export function getSampleDate({ context }: SampleScope, day: number): LocalDate 
   return addToDate(getToday(context), day, 'day');
 }
 
-/** Returns a context whose clock stands at a past moment, so that the real services write history. */
+/** Returns a context with a fixed clock, never later than now, so that services write history. */
 export function backdateContext(
   scope: SampleScope,
   day: number,
   time: LocalTime,
   addedMinutes = 0,
 ): ServiceContext {
-  const now = dayjs(`${getSampleDate(scope, day)}T${time}`)
-    .add(addedMinutes, 'minute')
-    .toDate();
+  const instant = dayjs(`${getSampleDate(scope, day)}T${time}`).add(addedMinutes, 'minute');
+  const now = new Date(Math.min(instant.valueOf(), scope.context.clock.getNow().getTime()));
   return { ...scope.context, clock: { getNow: () => now } };
 }
 
