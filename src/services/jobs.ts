@@ -4,9 +4,9 @@ import { changesServiceReport, type JobInput } from '../domain/job';
 import { assertCompletionDate } from '../domain/jobStatus';
 import { normalizeSearchText } from '../domain/search';
 import type { Db } from '../storage/database';
-import { deleteJobRow } from '../storage/jobs';
+import { deleteSeriesIfUnused } from '../storage/jobs';
 import { listJobPhotos } from '../storage/photos';
-import { getRow, updateRow } from '../storage/rows';
+import { deleteRow, getRow, updateRow } from '../storage/rows';
 import { jobs, type Job, type JobPhoto } from '../storage/schema';
 import { deleteSignature } from '../storage/signatures';
 import { listJobUsages } from '../storage/usages';
@@ -79,7 +79,8 @@ export async function deleteJobWithDependents(
 ): Promise<JobPhoto[]> {
   const photos = await listJobPhotos(db, job.id);
   for (const usage of await listJobUsages(db, job.id)) await reverseUsage(context, db, usage);
-  await deleteJobRow(db, job);
+  await deleteRow(db, jobs, job.id);
+  await deleteSeriesIfUnused(db, job.seriesId);
   return photos;
 }
 

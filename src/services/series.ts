@@ -1,7 +1,8 @@
-import type { LocalDate } from '../domain/dates';
+import { addToDate, type LocalDate } from '../domain/dates';
 import { isOpenStatus } from '../domain/jobStatus';
 import { findNextOccurrence, isSameInterval, type RepeatInterval } from '../domain/recurrence';
 import type { Db } from '../storage/database';
+import { deleteSeriesIfUnused } from '../storage/jobs';
 import { getRow, insertRow, updateRow } from '../storage/rows';
 import { jobs, jobSeries, type Job, type JobSeries } from '../storage/schema';
 import { getToday, type ServiceContext } from './context';
@@ -13,7 +14,8 @@ export type SeriesChoice = 'skip' | 'end';
 /** Only an open job can start a series, and only its latest visit can change one. */
 export function canEditRepeat(job: Job, series: JobSeries | null): boolean {
   return (
-    isOpenStatus(job.status) && (!series || job.occurrenceIndex === series.lastOccurrenceIndex)
+    isOpenStatus(job.status) &&
+    (!series || series.isEnded || job.occurrenceIndex === series.lastOccurrenceIndex)
   );
 }
 
@@ -42,6 +44,7 @@ export async function startSeries(
     lastOccurrenceIndex: 0,
   });
   await updateRow(db, jobs, job.id, { seriesId, occurrenceIndex: 0 });
+  await deleteSeriesIfUnused(db, job.seriesId);
 }
 
 /** Applies the Repeat field of a saved form. A new interval always counts from this visit. */
@@ -55,11 +58,11 @@ export async function reviseSeries(
   const series = await findSeries(db, job);
   if (!canEditRepeat(job, series)) return;
 
-  if (!series) {
+  if (!series || series.isEnded) {
     if (repeat) await startSeries(context, db, job, repeat);
   } else if (!repeat) {
     await updateRow(db, jobSeries, series.id, { isEnded: true });
-  } else if (movesLaterVisits || series.isEnded || !isSameInterval(series, repeat)) {
+  } else if (movesLaterVisits || !isSameInterval(series, repeat)) {
     await updateRow(db, jobSeries, series.id, {
       ...repeat,
       isEnded: false,
@@ -103,7 +106,11 @@ export async function applySeriesChoice(
   job: Job,
   choice: SeriesChoice,
 ): Promise<Job | null> {
-  if (choice === 'skip') return bookNextVisit(context, db, job, getToday(context));
+  if (choice === 'skip') {
+    const today = getToday(context);
+    const earliestDate = job.scheduledDate < today ? today : addToDate(job.scheduledDate, 1, 'day');
+    return bookNextVisit(context, db, job, earliestDate);
+  }
   await reviseSeries(context, db, job, { repeat: null, movesLaterVisits: false });
   return null;
 }

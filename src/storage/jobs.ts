@@ -27,9 +27,7 @@ export async function findLastEnteredJob(db: Db): Promise<Job | null> {
   return job ?? null;
 }
 
-/** Deletes a job whose usages are gone, and its series if that has no other visit. */
-export async function deleteJobRow(db: Db, { id, seriesId }: Job): Promise<void> {
-  await deleteRow(db, jobs, id);
+export async function deleteSeriesIfUnused(db: Db, seriesId: string | null): Promise<void> {
   if (seriesId && !(await hasRow(db, jobs, eq(jobs.seriesId, seriesId)))) {
     await deleteRow(db, jobSeries, seriesId);
   }

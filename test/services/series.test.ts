@@ -124,3 +124,21 @@ test('deleting the only visit deletes the series', async () => {
 
   expect(await readRows(context, jobSeries)).toEqual([]);
 });
+
+test('skipping a postponed visit books one after its new date', async () => {
+  await rescheduleJob(context, firstVisit.id, '2027-03-10');
+
+  expect(await cancelJob(context, firstVisit.id, 'skip')).toMatchObject({
+    scheduledDate: '2027-03-31',
+  });
+});
+
+test('a reopened visit of an ended series can start a new series', async () => {
+  const februaryVisit = await completeOn(firstVisit, '2027-01-31');
+  await reopenJob(context, firstVisit.id);
+  await deleteJob(context, februaryVisit.id, 'end');
+
+  await updateJob(context, firstVisit.id, buildJobInput(firstVisit, { repeat: MONTHLY }));
+
+  expect(await completeOn(firstVisit, '2027-01-31')).toMatchObject({ scheduledDate: '2027-02-28' });
+});
