@@ -44,6 +44,7 @@ export type ChemicalFormValues = ChemicalChoices &
 
 export function createChemicalFormSchema(
   numberLocale: NumberLocale,
+  initialMinor?: number,
 ): z.ZodType<ChemicalInput, ChemicalFormValues> {
   const quantitySchema = createQuantitySchema(numberLocale.locale);
   return z
@@ -52,7 +53,7 @@ export function createChemicalFormSchema(
       unit: z.enum(UNITS),
       stock: allowBlank(createSignedQuantitySchema(numberLocale.locale), 0),
       lowThreshold: allowBlank(quantitySchema, 0),
-      cost: allowBlank(createMoneySchema(numberLocale), 0),
+      cost: allowBlank(createMoneySchema(numberLocale, initialMinor), 0),
       costQuantity: allowBlank(requirePositive(quantitySchema), MICRO_PER_UNIT),
       registrationNumber: optionalTextSchema,
       activeIngredient: optionalTextSchema,

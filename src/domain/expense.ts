@@ -24,10 +24,11 @@ export interface ExpenseFormValues {
 
 export function createExpenseFormSchema(
   numberLocale: NumberLocale,
+  initialMinor?: number,
 ): z.ZodType<ExpenseInput, ExpenseFormValues> {
   return z
     .object({
-      amount: requirePositive(createMoneySchema(numberLocale)),
+      amount: requirePositive(createMoneySchema(numberLocale, initialMinor)),
       categoryId: selectionSchema,
       date: z.string(),
       note: optionalTextSchema,

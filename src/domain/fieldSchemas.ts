@@ -56,12 +56,18 @@ function createNumberSchema(
   });
 }
 
-/** Parses a required amount of 0 or more into hundredths. */
-export function createMoneySchema({ locale, currency }: NumberLocale): z.ZodType<number, string> {
+/**
+ * Parses a required amount of 0 or more into hundredths. `initialMinor` is always accepted, because
+ * it may have been saved under a currency with a higher limit.
+ */
+export function createMoneySchema(
+  { locale, currency }: NumberLocale,
+  initialMinor = 0,
+): z.ZodType<number, string> {
   // parseMoney knows the markers of the presets, but not a custom symbol.
   const customSymbol = currency.code === null ? currency.symbol : '';
   const parse = (text: string): ParseResult => parseMoney(text.replace(customSymbol, ''), locale);
-  return createNumberSchema('money', parse, getMaxAmountMinor(currency));
+  return createNumberSchema('money', parse, Math.max(getMaxAmountMinor(currency), initialMinor));
 }
 
 /** Parses a required quantity of 0 or more into millionths. */

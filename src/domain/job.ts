@@ -47,6 +47,7 @@ const REPORTED_FIELDS = [
 
 export function createJobFormSchema(
   numberLocale: NumberLocale,
+  initialMinor?: number,
 ): z.ZodType<JobInput, JobFormValues> {
   return z
     .object({
@@ -57,7 +58,7 @@ export function createJobFormSchema(
       scheduledDate: z.string(),
       scheduledTime: z.string().nullable(),
       repeat: z.custom<RepeatInterval>().nullable(),
-      price: allowBlank(createMoneySchema(numberLocale), 0),
+      price: allowBlank(createMoneySchema(numberLocale, initialMinor), 0),
       notes: notesSchema,
     })
     .transform(({ price, ...fields }) => ({ ...fields, priceMinor: price }));

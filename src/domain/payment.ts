@@ -23,10 +23,11 @@ export interface PayableJob {
 
 export function createPaymentFormSchema(
   numberLocale: NumberLocale,
+  initialMinor?: number,
 ): z.ZodType<PaymentInput, PaymentFormValues> {
   return z
     .object({
-      amount: requirePositive(createMoneySchema(numberLocale)),
+      amount: requirePositive(createMoneySchema(numberLocale, initialMinor)),
       date: z.string(),
       method: z.enum(PAYMENT_METHODS),
     })

@@ -204,3 +204,13 @@ test('New job starts on the day picked in the calendar', async () => {
 
   expect(await findControl('Scheduled date, Mar 22, 2027')).toBeOnTheScreen();
 });
+
+test('a price saved under a currency with a higher limit does not block an edit', async () => {
+  await seedJob(context, { priceMinor: 1_500_000_000 });
+  await openEditForm();
+  await fillField('Notes', 'Bring a ladder');
+
+  await tap('Save');
+
+  expect(await screen.findByText('Bring a ladder')).toBeOnTheScreen();
+});

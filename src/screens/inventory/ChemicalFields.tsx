@@ -32,7 +32,7 @@ export function useChemicalForm(chemical: Partial<ChemicalInput> = {}): Chemical
   const formatter = useFormatter();
   const formatOrBlank = (quantityMicro?: number | null): string =>
     quantityMicro ? formatter.formatQuantityInput(quantityMicro) : '';
-  return useSchemaForm(createChemicalFormSchema(formatter), {
+  return useSchemaForm(createChemicalFormSchema(formatter, chemical.costMinor), {
     name: chemical.name ?? '',
     unit: chemical.unit ?? 'ml',
     stock: formatOrBlank(chemical.stockMicro),

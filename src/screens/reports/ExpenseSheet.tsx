@@ -28,7 +28,7 @@ export function ExpenseSheet({
   const runCreateExpense = useService(createExpense);
   const runUpdateExpense = useService(updateExpense);
   const runDeleteExpense = useService(deleteExpense);
-  const form = useSchemaForm(createExpenseFormSchema(formatter), {
+  const form = useSchemaForm(createExpenseFormSchema(formatter, expense?.amountMinor), {
     amount: expense ? formatter.formatMoneyInput(expense.amountMinor) : '',
     categoryId: expense?.categoryId ?? null,
     date: expense?.date ?? formatter.today,

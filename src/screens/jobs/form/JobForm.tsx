@@ -24,7 +24,7 @@ interface JobFormProps {
 export function JobForm({ title, draft, hasRepeatField, onSubmit }: JobFormProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const form = useSchemaForm(createJobFormSchema(formatter), {
+  const form = useSchemaForm(createJobFormSchema(formatter, draft.priceMinor), {
     clientId: draft.clientId ?? null,
     location: draft.location ?? '',
     pestTypeId: draft.pestTypeId ?? null,

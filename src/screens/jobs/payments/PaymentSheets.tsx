@@ -31,7 +31,7 @@ interface PaymentSheetProps {
 function PaymentSheet({ payment, onSave, ...sheetProps }: PaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const form = useSchemaForm(createPaymentFormSchema(formatter), {
+  const form = useSchemaForm(createPaymentFormSchema(formatter, payment.amountMinor), {
     amount: formatter.formatMoneyInput(payment.amountMinor),
     date: payment.date,
     method: payment.method,
