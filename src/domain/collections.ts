@@ -1,5 +1,5 @@
 /** Builds an object with one property for each of `keys`. */
-export function mapKeys<Key extends string, Value>(
+export function buildObject<Key extends string, Value>(
   keys: readonly Key[],
   getValue: (key: Key) => Value,
 ): Record<Key, Value> {

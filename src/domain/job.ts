@@ -9,6 +9,7 @@ import {
   type NumberLocale,
 } from './fieldSchemas';
 import type { RepeatInterval } from './recurrence';
+import { normalizeSearchText } from './search';
 
 export interface JobFields {
   clientId: string;
@@ -62,6 +63,10 @@ export function createJobFormSchema(
       notes: notesSchema,
     })
     .transform(({ price, ...fields }) => ({ ...fields, priceMinor: price }));
+}
+
+export function buildJobSearchText(job: Pick<JobFields, 'location'>): string {
+  return normalizeSearchText(job.location ?? '');
 }
 
 /** Returns whether an edit changes a field that the service report shows. */

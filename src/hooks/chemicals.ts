@@ -1,5 +1,4 @@
 import type { ListQuery } from '../components/PagedList';
-import { useRuntime } from '../providers/RuntimeProvider';
 import {
   findChemicalDetails,
   listChemicals,
@@ -11,7 +10,13 @@ import { hasRow } from '../storage/rows';
 import { chemicals, type ChemicalUsage } from '../storage/schema';
 import { listStockLog, type StockLogCursor, type StockLogEntry } from '../storage/stockLog';
 import { findLastUsage } from '../storage/usages';
-import { useDatabaseQuery, useFormQuery, usePagedQuery, type Query } from './useDatabaseQuery';
+import {
+  useDatabaseQuery,
+  useDatabaseReader,
+  useFormQuery,
+  usePagedQuery,
+  type Query,
+} from './useDatabaseQuery';
 
 export function useHasChemicals(): Query<boolean> {
   return useDatabaseQuery(['chemicals', 'any'], (db) => hasRow(db, chemicals));
@@ -44,6 +49,5 @@ export function useStockLog(chemicalId: string): ListQuery<StockLogEntry> {
 }
 
 export function useLastUsageFinder(): (chemicalId: string) => Promise<ChemicalUsage | null> {
-  const { database } = useRuntime().context;
-  return (chemicalId) => database.runQuery((db) => findLastUsage(db, chemicalId));
+  return useDatabaseReader(findLastUsage);
 }

@@ -60,6 +60,14 @@ export function useFormQuery<Data>(
   });
 }
 
+/** Binds a read that an event handler runs on demand, outside the cache. */
+export function useDatabaseReader<Args extends unknown[], Data>(
+  read: (db: Db, ...args: Args) => Promise<Data>,
+): (...args: Args) => Promise<Data> {
+  const { database } = useRuntime().context;
+  return (...args) => database.runQuery((db) => read(db, ...args));
+}
+
 /** Reads a list page by page. The rows stay on screen while a new `queryKey` loads. */
 export function usePagedQuery<Item, Cursor>(
   queryKey: QueryKey,

@@ -5,7 +5,7 @@ import { ClientFileError, MAX_FILE_MEGABYTES } from '../domain/clientImport/file
 import { listNewClients, planImport, type PlannedRow } from '../domain/clientImport/plan';
 import { readClientTable, type ClientTable } from '../domain/clientImport/table';
 import { BATCH_SIZE, type Pausable } from '../domain/clientImport/pausable';
-import { mapKeys } from '../domain/collections';
+import { buildObject } from '../domain/collections';
 import { getClientColumnLabel } from '../i18n/clientColumnLabels';
 import { listClientContacts } from '../storage/clientContacts';
 import { insertRows } from '../storage/rows';
@@ -59,7 +59,7 @@ export async function previewClientImport(
   task: Task,
 ): Promise<PlannedRow[]> {
   const existingContacts = await context.database.runQuery(listClientContacts);
-  const labels = mapKeys(DETAIL_KINDS, (kind) => getClientColumnLabel(kind, context.i18n.t));
+  const labels = buildObject(DETAIL_KINDS, (kind) => getClientColumnLabel(kind, context.i18n.t));
   return runWithPauses(planImport(table, existingContacts, labels), 'checkingRows', task);
 }
 

@@ -1,5 +1,4 @@
-import type { JobFields } from '../domain/job';
-import { normalizeSearchText } from '../domain/search';
+import { buildJobSearchText, type JobFields } from '../domain/job';
 import type { Db } from '../storage/database';
 import { getRow, insertRow } from '../storage/rows';
 import { jobs, type Job } from '../storage/schema';
@@ -18,7 +17,7 @@ export async function insertPendingJob(
     ...fields,
     id,
     status: 'pending',
-    searchText: normalizeSearchText(fields.location ?? ''),
+    searchText: buildJobSearchText(fields),
     createdAt: timestamp,
     updatedAt: timestamp,
   });

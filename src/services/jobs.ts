@@ -1,8 +1,7 @@
 import type { LocalDate } from '../domain/dates';
 import { AppError } from '../domain/errors';
-import { changesServiceReport, type JobInput } from '../domain/job';
+import { buildJobSearchText, changesServiceReport, type JobInput } from '../domain/job';
 import { assertCompletionDate } from '../domain/jobStatus';
-import { normalizeSearchText } from '../domain/search';
 import type { Db } from '../storage/database';
 import { deleteSeriesIfUnused } from '../storage/jobs';
 import { listJobPhotos } from '../storage/photos';
@@ -48,7 +47,7 @@ export function updateJob(
 
     await updateRow(db, jobs, jobId, {
       ...fields,
-      searchText: normalizeSearchText(fields.location ?? ''),
+      searchText: buildJobSearchText(fields),
       isSample: false,
       updatedAt: getTimestamp(context),
     });

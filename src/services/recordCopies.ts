@@ -1,7 +1,7 @@
 // A completed job keeps its own copy of details that can later be edited elsewhere.
 import { BUSINESS_FIELDS } from '../domain/business';
 import { LABEL_FIELDS, type LabelField } from '../domain/chemical';
-import { mapKeys } from '../domain/collections';
+import { buildObject } from '../domain/collections';
 import type { Db } from '../storage/database';
 import { findJobRecord, updateJobRecord } from '../storage/jobRecords';
 import { getRow, insertRow, updateRow } from '../storage/rows';
@@ -21,7 +21,7 @@ import { listJobUsages } from '../storage/usages';
 export function copyProductDetails(
   chemical: Chemical,
 ): Pick<ChemicalUsage, 'productName' | LabelField> {
-  return { productName: chemical.name, ...mapKeys(LABEL_FIELDS, (field) => chemical[field]) };
+  return { productName: chemical.name, ...buildObject(LABEL_FIELDS, (field) => chemical[field]) };
 }
 
 export function copyClientDetails(
@@ -49,7 +49,7 @@ export async function takeRecordCopies(db: Db, job: Job): Promise<void> {
     jobId: job.id,
     reportNumber: job.isSample ? null : await issueReportNumber(db),
     ...copyClientDetails(await getRow(db, clients, job.clientId)),
-    ...mapKeys(BUSINESS_FIELDS, (field) => settings[field]),
+    ...buildObject(BUSINESS_FIELDS, (field) => settings[field]),
   });
 }
 

@@ -1,7 +1,7 @@
 import { BUSINESS_FIELDS, type BusinessField } from '../domain/business';
 import { LABEL_FIELDS, type LabelField } from '../domain/chemical';
 import { AppError, requireRecord } from '../domain/errors';
-import { mapKeys } from '../domain/collections';
+import { buildObject } from '../domain/collections';
 import { OBSERVATION_FIELDS, type SiteRecordInput } from '../domain/siteRecord';
 import { findJobDetails, type JobDetails } from '../storage/jobDetails';
 import { updateJobRecord, upsertObservations } from '../storage/jobRecords';
@@ -12,7 +12,7 @@ import { deleteSignature } from '../storage/signatures';
 import { commitChange, getTimestamp, type ServiceContext } from './context';
 import { copyClientDetails } from './recordCopies';
 
-const CLIENT_FIELDS = ['clientPhone', 'clientAddress'] as const;
+const CLIENT_COPY_FIELDS = ['clientPhone', 'clientAddress'] as const;
 const JOB_FIELDS = ['location', 'startedAt', 'finishedAt'] as const;
 const APPLICATION_FIELDS = ['method', 'areasTreated', 'lotNumber'] as const;
 
@@ -20,7 +20,7 @@ type RecordField =
   | BusinessField
   | LabelField
   | (
-      | typeof CLIENT_FIELDS
+      | typeof CLIENT_COPY_FIELDS
       | typeof JOB_FIELDS
       | typeof OBSERVATION_FIELDS
       | typeof APPLICATION_FIELDS
@@ -66,7 +66,7 @@ export function listEmptyRecordFields(
   settings: Settings,
 ): EmptyRecordFields {
   const business = listEmptyFields(BUSINESS_FIELDS, record);
-  const clientFields = listEmptyFields(CLIENT_FIELDS, record);
+  const clientFields = listEmptyFields(CLIENT_COPY_FIELDS, record);
   const visit = [
     ...clientFields,
     ...listEmptyFields(JOB_FIELDS, job),
@@ -98,14 +98,17 @@ export function fillEmptyRecordFields(context: ServiceContext, jobId: string): P
     await updateJobRecord(
       db,
       jobId,
-      mapKeys([...BUSINESS_FIELDS, ...CLIENT_FIELDS], (field) => record[field] ?? current[field]),
+      buildObject(
+        [...BUSINESS_FIELDS, ...CLIENT_COPY_FIELDS],
+        (field) => record[field] ?? current[field],
+      ),
     );
     for (const usage of details.usages) {
       await updateRow(
         db,
         chemicalUsages,
         usage.id,
-        mapKeys(LABEL_FIELDS, (field) => usage[field] ?? usage.chemical[field]),
+        buildObject(LABEL_FIELDS, (field) => usage[field] ?? usage.chemical[field]),
       );
     }
     await deleteSignature(db, jobId);

@@ -1,7 +1,7 @@
 import { LABEL_FIELDS, type LabelField } from '../domain/chemical';
 import type { CostBasis } from '../domain/cost';
 import { AppError } from '../domain/errors';
-import { mapKeys } from '../domain/collections';
+import { buildObject } from '../domain/collections';
 import {
   areTotalsInRange,
   calculateUsageTotals,
@@ -30,7 +30,7 @@ function takeChemicalSnapshot(chemical: Chemical, job: Job): ChemicalSnapshot {
   const productDetails =
     job.status === 'completed'
       ? copyProductDetails(chemical)
-      : mapKeys(['productName', ...LABEL_FIELDS], () => null);
+      : buildObject(['productName', ...LABEL_FIELDS], () => null);
   return {
     ...productDetails,
     costMinor: chemical.costMinor,

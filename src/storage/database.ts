@@ -4,7 +4,7 @@ import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection, SqlValue } from '../device/SqlConnection';
 import { AppError } from '../domain/errors';
 
-/** The query builder that a `Database` lends to a callback while it holds the lock. */
+/** The query builder that a `Database` passes to a callback while it holds the lock. */
 export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
 /** Serial access to the connection. A callback must not call the `Database` again: it deadlocks. */

@@ -1,7 +1,7 @@
 import { and, eq, inArray, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { LABEL_FIELDS } from '../domain/chemical';
-import { mapKeys } from '../domain/collections';
+import { buildObject } from '../domain/collections';
 import type { Period } from '../domain/dates';
 import type { PaymentInput } from '../domain/payment';
 import type { Db } from './database';
@@ -48,7 +48,7 @@ const APPLICATION_COLUMNS = {
   clientAddress: selectRecorded(jobRecords.clientAddress, clients.address),
   targetPestTypeId: sql<string>`coalesce(${chemicalUsages.targetPestTypeId}, ${jobs.pestTypeId})`,
   productName: sql<string>`coalesce(${chemicalUsages.productName}, ${chemicals.name})`,
-  ...mapKeys(
+  ...buildObject(
     LABEL_FIELDS,
     (field) =>
       sql<
@@ -67,8 +67,9 @@ const APPLICATION_COLUMNS = {
   areaSize: jobObservations.areaSize,
   temperature: jobObservations.temperature,
   wind: jobObservations.wind,
-  ...mapKeys(['businessName', 'businessLicense', 'applicatorName', 'applicatorLicense'], (field) =>
-    selectRecorded(jobRecords[field], settings[field]),
+  ...buildObject(
+    ['businessName', 'businessLicense', 'applicatorName', 'applicatorLicense'],
+    (field) => selectRecorded(jobRecords[field], settings[field]),
   ),
 };
 

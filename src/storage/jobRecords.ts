@@ -1,6 +1,6 @@
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Db } from './database';
-import { isEarlierVisit, LATEST_VISIT_FIRST } from './jobs';
+import { isOtherCompletedVisit, LATEST_VISIT_FIRST } from './jobs';
 import {
   jobObservations,
   jobRecords,
@@ -29,13 +29,13 @@ export async function upsertObservations(db: Db, observations: JobObservations):
     .onConflictDoUpdate({ target: jobObservations.jobId, set: observations });
 }
 
-/** Copies the area size of the latest earlier visit to a job that has no observations yet. */
+/** Copies the area size of the latest completed visit to a job that has no observations yet. */
 export async function carryOverAreaSize(db: Db, job: Job): Promise<void> {
   const [lastVisit] = await db
     .select({ areaSize: jobObservations.areaSize })
     .from(jobs)
     .innerJoin(jobObservations, eq(jobObservations.jobId, jobs.id))
-    .where(and(isEarlierVisit(job), isNotNull(jobObservations.areaSize)))
+    .where(and(isOtherCompletedVisit(job), isNotNull(jobObservations.areaSize)))
     .orderBy(...LATEST_VISIT_FIRST)
     .limit(1);
   if (!lastVisit) return;

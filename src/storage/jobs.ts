@@ -4,7 +4,7 @@ import { deleteRow, hasRow } from './rows';
 import { jobs, jobSeries, type Job } from './schema';
 
 /** Matches the other completed jobs at the client and location of `job`. */
-export function isEarlierVisit(job: Job): SQL | undefined {
+export function isOtherCompletedVisit(job: Job): SQL | undefined {
   return and(
     eq(jobs.clientId, job.clientId),
     eq(jobs.searchText, job.searchText),

@@ -1,6 +1,6 @@
 import { and, desc, eq, exists, sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { isEarlierVisit, LATEST_VISIT_FIRST } from './jobs';
+import { isOtherCompletedVisit, LATEST_VISIT_FIRST } from './jobs';
 import {
   chemicals,
   chemicalUsages,
@@ -25,7 +25,7 @@ export async function listJobUsages(db: Db, jobId: string): Promise<UsageWithChe
   return rows.map(({ usage, chemical }) => ({ ...usage, chemical }));
 }
 
-/** Lists what the latest earlier visit with usages applied, without archived chemicals. */
+/** Lists what the latest completed visit with usages applied, without archived chemicals. */
 export async function listLastVisitUsages(db: Db, job: Job): Promise<UsageWithChemical[]> {
   const hasUsages = exists(
     db.select().from(chemicalUsages).where(eq(chemicalUsages.jobId, jobs.id)),
@@ -33,7 +33,7 @@ export async function listLastVisitUsages(db: Db, job: Job): Promise<UsageWithCh
   const [lastVisit] = await db
     .select({ id: jobs.id })
     .from(jobs)
-    .where(and(isEarlierVisit(job), hasUsages))
+    .where(and(isOtherCompletedVisit(job), hasUsages))
     .orderBy(...LATEST_VISIT_FIRST)
     .limit(1);
   const usages = lastVisit ? await listJobUsages(db, lastVisit.id) : [];

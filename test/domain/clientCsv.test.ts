@@ -4,7 +4,7 @@ import { clientFormSchema } from '../../src/domain/client';
 import { parseClientCsv } from '../../src/domain/clientCsv';
 import { CHUNK_LENGTH } from '../../src/domain/clientImport/records';
 import { CLIENT_FIELDS } from '../../src/domain/clientImport/roles';
-import { mapKeys } from '../../src/domain/collections';
+import { buildObject } from '../../src/domain/collections';
 
 describe('names', () => {
   test.each([
@@ -88,7 +88,7 @@ test('the client form saves every parsed client unchanged', () => {
   fc.assert(
     fc.property(row, (cells) => {
       const [client] = parseClientCsv(Papa.unparse([header, cells, ['Ana']]));
-      const formValues = mapKeys(CLIENT_FIELDS, (field) => client[field] ?? '');
+      const formValues = buildObject(CLIENT_FIELDS, (field) => client[field] ?? '');
       expect(clientFormSchema.parse(formValues)).toEqual(client);
       expect([client.name, client.phone, client.email, client.address].join()).not.toContain('\n');
     }),

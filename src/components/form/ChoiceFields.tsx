@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Chips, type Option } from '../controls/Chips';
-import { PickerSheet, type PickerSheetProps } from '../overlays/PickerSheet';
+import { PickerSheet } from '../overlays/PickerSheet';
 import { FieldFrame, type FieldProps } from './Field';
 import { PickerField } from './PickerField';
 
-interface SelectFieldProps<Values extends FieldValues, Value>
-  extends
-    FieldProps<Values>,
-    Pick<PickerSheetProps<Value>, 'options' | 'onAddNew' | 'addNewLabel'> {
+interface SelectFieldProps<Values extends FieldValues, Value> extends FieldProps<Values> {
+  options: readonly Option<Value>[];
   disabled?: boolean;
   /** Runs after the form has taken the value. */
   onChange?: (value: Value) => unknown;
@@ -21,7 +19,7 @@ export function SelectField<Values extends FieldValues, Value>({
   hint,
   disabled,
   onChange,
-  ...sheetProps
+  options,
 }: SelectFieldProps<Values, Value>): ReactElement {
   const { field, fieldState } = useController({ control, name });
 
@@ -36,10 +34,10 @@ export function SelectField<Values extends FieldValues, Value>({
       hint={hint}
       error={fieldState.error}
       disabled={disabled}
-      valueText={sheetProps.options.find((option) => option.value === field.value)?.label}
+      valueText={options.find((option) => option.value === field.value)?.label}
       renderSheet={(closeSheet) => (
         <PickerSheet
-          {...sheetProps}
+          options={options}
           title={label}
           value={field.value}
           onSelect={selectValue}

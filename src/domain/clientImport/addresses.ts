@@ -1,5 +1,5 @@
 // Joins address parts into one line for each address.
-import { mapKeys } from '../collections';
+import { buildObject } from '../collections';
 import { readCell, splitLines, splitValues } from './cells';
 import { isBillingQualifier, type ImportColumn } from './columns';
 import { FIELD_ROLES, isRoleOfField } from './roles';
@@ -41,7 +41,7 @@ function joinAddress(parts: Record<AddressRole, string>): string {
   // Google Contacts gives each address both formatted and in parts.
   const isFormatted = parts.street !== '' && address.includes(parts.street);
   const { street, street2, city, state, postalCode, country } = isFormatted
-    ? mapKeys(FIELD_ROLES.address, (role) => (address.includes(parts[role]) ? '' : parts[role]))
+    ? buildObject(FIELD_ROLES.address, (role) => (address.includes(parts[role]) ? '' : parts[role]))
     : parts;
   const addressSegments = address.split(', ');
   const segments = [street, street2, city, `${state} ${postalCode}`.trim(), country];
@@ -56,7 +56,7 @@ export function readAddresses(cells: readonly string[], { columns }: AddressGrou
   for (const column of columns.filter(({ index }) => cells[index])) {
     const role = column.role as AddressRole;
     splitValues(readCell(cells, column)).forEach((value, addressIndex) => {
-      const parts = (addresses[addressIndex] ??= mapKeys(FIELD_ROLES.address, () => ''));
+      const parts = (addresses[addressIndex] ??= buildObject(FIELD_ROLES.address, () => ''));
       parts[role] = joinSegments([parts[role], ...splitLines(value)]);
     });
   }

@@ -1,5 +1,5 @@
 // Collects every mapped value of a row.
-import { mapKeys } from '../collections';
+import { buildObject } from '../collections';
 import { groupAddressColumns, readAddresses } from './addresses';
 import { readCell, splitEmails, splitLines, splitPhones } from './cells';
 import { hasLeadingLastName, isExportLayout, sortByPreference, type ImportColumn } from './columns';
@@ -36,7 +36,7 @@ export function createDetailsReader(
   columns: readonly ImportColumn[],
 ): (cells: readonly string[]) => ClientDetails {
   const sortedColumns = sortByPreference(columns);
-  const columnsByRole = mapKeys(COLUMN_ROLES, (role) =>
+  const columnsByRole = buildObject(COLUMN_ROLES, (role) =>
     sortedColumns.filter((column) => column.role === role),
   );
   const addressGroups = groupAddressColumns(sortedColumns);
@@ -82,7 +82,7 @@ export function createDetailsReader(
 }
 
 export function mergeDetails(detailsList: readonly ClientDetails[]): ClientDetails {
-  return mapKeys([...DETAIL_KINDS, 'notes'], (kind) => [
+  return buildObject([...DETAIL_KINDS, 'notes'], (kind) => [
     ...new Set(detailsList.flatMap((details) => details[kind])),
   ]);
 }

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm, type SchemaForm } from '../../components/form/useSchemaForm';
 import { clientFormSchema, type ClientFormValues, type ClientInput } from '../../domain/client';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
 
 type ClientForm = SchemaForm<ClientFormValues, ClientInput>;
 
 export function useClientForm(client: Partial<ClientInput> = {}): ClientForm {
   return useSchemaForm(
     clientFormSchema,
-    mapKeys(clientFormSchema.keyof().options, (field) => client[field] ?? ''),
+    buildObject(clientFormSchema.keyof().options, (field) => client[field] ?? ''),
   );
 }
 

@@ -14,7 +14,7 @@ import {
   type ChemicalFormValues,
   type ChemicalInput,
 } from '../../domain/chemical';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
 import { MICRO_PER_UNIT, UNITS, type Unit } from '../../domain/quantity';
 import {
   areUnitsCompatible,
@@ -43,7 +43,7 @@ export function useChemicalForm(chemical: Partial<ChemicalInput> = {}): Chemical
     mixRate: formatOrBlank(chemical.mixRateMicro),
     mixRateUnit: chemical.mixRateUnit ?? 'ml',
     mixVolumeUnit: chemical.mixVolumeUnit ?? 'L',
-    ...mapKeys(LABEL_FIELDS, (field) => chemical[field] ?? ''),
+    ...buildObject(LABEL_FIELDS, (field) => chemical[field] ?? ''),
   });
 }
 

@@ -6,7 +6,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { BUSINESS_FIELDS, businessFormSchema, type BusinessDetails } from '../../domain/business';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
 import { useService } from '../../hooks/useService';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppState } from '../../providers/RuntimeProvider';
@@ -20,7 +20,7 @@ export function BusinessDetailsScreen({
   const runUpdateDetails = useService(updateBusinessDetails);
   const form = useSchemaForm(
     businessFormSchema,
-    mapKeys(BUSINESS_FIELDS, (field) => settings[field] ?? ''),
+    buildObject(BUSINESS_FIELDS, (field) => settings[field] ?? ''),
   );
   const { control } = form;
 

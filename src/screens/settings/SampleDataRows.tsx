@@ -4,14 +4,15 @@ import { RowGroup } from '../../components/Card';
 import { NavigationRow } from '../../components/NavigationRow';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useService } from '../../hooks/useService';
-import { useRuntime } from '../../providers/RuntimeProvider';
+import { useDatabaseReader } from '../../hooks/useDatabaseQuery';
 import { generateSampleData } from '../../services/sample/generateSampleData';
 import { removeSampleData } from '../../services/sample/removeSampleData';
 import { countSampleRows, hasSampleRows } from '../../storage/sample';
 
 export function SampleDataRows(): ReactElement {
   const { t } = useTranslation();
-  const { database } = useRuntime().context;
+  const readSampleCounts = useDatabaseReader(countSampleRows);
+  const readHasSamples = useDatabaseReader(hasSampleRows);
   const { askConfirmation, showSnackbar } = useOverlays();
   const runGenerateSampleData = useService(generateSampleData);
   const runRemoveSampleData = useService(removeSampleData);
@@ -22,7 +23,7 @@ export function SampleDataRows(): ReactElement {
   }
 
   async function describeRemoval(): Promise<string> {
-    const { deleted, keptCount } = await database.runQuery(countSampleRows);
+    const { deleted, keptCount } = await readSampleCounts();
     const lines = deleted
       .filter(({ rowCount }) => rowCount > 0)
       .map(({ kind, rowCount }) => t(`sample.counts.${kind}`, { rowCount }));
@@ -32,7 +33,7 @@ export function SampleDataRows(): ReactElement {
   }
 
   async function confirmRemove(): Promise<void> {
-    if (!(await database.runQuery(hasSampleRows))) return showSnackbar(t('sample.nothingToRemove'));
+    if (!(await readHasSamples())) return showSnackbar(t('sample.nothingToRemove'));
     const message = await describeRemoval();
     if (
       !(await askConfirmation({

@@ -2,7 +2,8 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { buildClientSearchColumns } from '../../domain/client';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
+import { buildJobSearchText } from '../../domain/job';
 import { normalizeSearchText } from '../../domain/search';
 import {
   getTable,
@@ -35,10 +36,10 @@ export function listBackupColumns(tableName: TableName): SQLiteColumn[] {
 }
 
 export function omitDerivedColumns(tables: TableRows): Record<TableName, unknown[]> {
-  return mapKeys(TABLE_NAMES, (tableName) => {
+  return buildObject(TABLE_NAMES, (tableName) => {
     const columnNames = listBackupColumns(tableName).map((column) => column.name);
     const rows: Record<string, unknown>[] = tables[tableName];
-    return rows.map((row) => mapKeys(columnNames, (name) => row[name]));
+    return rows.map((row) => buildObject(columnNames, (name) => row[name]));
   });
 }
 
@@ -51,7 +52,7 @@ export function addDerivedColumns(
     clients: tables.clients.map((client) => ({ ...client, ...buildClientSearchColumns(client) })),
     jobs: tables.jobs.map((job) => ({
       ...job,
-      searchText: normalizeSearchText(job.location ?? ''),
+      searchText: buildJobSearchText(job),
     })),
     chemicals: tables.chemicals.map((chemical) => ({
       ...chemical,

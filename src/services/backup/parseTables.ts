@@ -1,6 +1,6 @@
 import { createSelectSchema } from 'drizzle-zod';
 import { z } from 'zod';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
 import { MAX_AMOUNT_MINOR } from '../../domain/money';
 import { MAX_QUANTITY_MICRO } from '../../domain/quantity';
 import { pathDataSchema } from '../../domain/signature';
@@ -19,14 +19,16 @@ const quantitySchema = z.int().positive().max(MAX_QUANTITY_MICRO);
 
 /** Rules that the SQL types do not express, by column name. Screens rely on them. */
 const COLUMN_SCHEMAS: Record<string, z.ZodType> = {
-  ...mapKeys(['date', 'anchorDate', 'scheduledDate', 'completedDate'], () => dateSchema),
-  ...mapKeys(['startedAt', 'finishedAt', 'signedAt'], () => localDateTimeSchema),
-  ...mapKeys(
+  ...buildObject(['date', 'anchorDate', 'scheduledDate', 'completedDate'], () => dateSchema),
+  ...buildObject(['startedAt', 'finishedAt', 'signedAt'], () => localDateTimeSchema),
+  ...buildObject(
     ['at', 'createdAt', 'updatedAt', 'takenAt', 'usedAt', 'lastChangedAt'],
     () => timestampSchema,
   ),
-  ...mapKeys(['quantityMicro', 'enteredMicro', 'mixRateMicro'], () => quantitySchema),
-  ...mapKeys(['anchorIndex', 'occurrenceIndex', 'lastReportNumber'], () => z.int().nonnegative()),
+  ...buildObject(['quantityMicro', 'enteredMicro', 'mixRateMicro'], () => quantitySchema),
+  ...buildObject(['anchorIndex', 'occurrenceIndex', 'lastReportNumber'], () =>
+    z.int().nonnegative(),
+  ),
   scheduledTime: timeSchema,
   lineCostMinor: z.int().max(MAX_AMOUNT_MINOR),
   // A bare file name, which cannot reach outside the photo directory.
@@ -48,7 +50,7 @@ export async function parseTables(
   rawTables: DataDocument['tables'],
   reportProgress: ProgressReporter,
 ): Promise<BackupTables> {
-  const tables = mapKeys(TABLE_NAMES, (): unknown[] => []);
+  const tables = buildObject(TABLE_NAMES, (): unknown[] => []);
   for (const [tableIndex, tableName] of TABLE_NAMES.entries()) {
     const rawRows = rawTables[tableName];
     assertIntact(rawRows, `table ${tableName} is missing`);

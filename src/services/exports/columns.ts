@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { mapKeys } from '../../domain/collections';
+import { buildObject } from '../../domain/collections';
 import type { CsvCell } from '../../domain/csv';
 import type { LocalDateTime } from '../../domain/dates';
 import { APPLICATION_METHODS, JOB_STATUSES } from '../../domain/enums';
@@ -30,9 +30,11 @@ export function listApplicationColumns({
   formatter,
   getLookupName,
 }: Localization): CsvColumn<ApplicationRow>[] {
-  const statusLabels = mapKeys(JOB_STATUSES, (status) => t(`status.${status}`));
-  const unitLabels = mapKeys(UNITS, (unit) => t(`units.${unit}`));
-  const methodLabels = mapKeys(APPLICATION_METHODS, (method) => t(`applicationMethods.${method}`));
+  const statusLabels = buildObject(JOB_STATUSES, (status) => t(`status.${status}`));
+  const unitLabels = buildObject(UNITS, (unit) => t(`units.${unit}`));
+  const methodLabels = buildObject(APPLICATION_METHODS, (method) =>
+    t(`applicationMethods.${method}`),
+  );
   return [
     ['date', (row) => row.date],
     ['startedAt', (row) => toDateTimeCell(row.startedAt)],

@@ -60,4 +60,3 @@ export const stockAdjustments = sqliteTable(
 );
 
 export type Chemical = typeof chemicals.$inferSelect;
-export type StockAdjustment = typeof stockAdjustments.$inferSelect;

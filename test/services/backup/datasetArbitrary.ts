@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { BUSINESS_FIELDS } from '../../../src/domain/business';
 import { LABEL_FIELDS } from '../../../src/domain/chemical';
-import { mapKeys } from '../../../src/domain/collections';
+import { buildObject } from '../../../src/domain/collections';
 import { addToDate } from '../../../src/domain/dates';
 import { APPLICATION_METHODS, THEME_PREFERENCES } from '../../../src/domain/enums';
 import { LANGUAGES } from '../../../src/domain/language';
@@ -36,7 +36,7 @@ const optionalText = fc.option(text);
 const pastDate = fc.nat(4000).map((dayCount) => addToDate(TEST_TODAY, -dayCount, 'day'));
 const amount = fc.bigInt(1n, BigInt(MAX_AMOUNT_MINOR)).map(Number);
 const stock = fc.bigInt(BigInt(-MAX_QUANTITY_MICRO), BigInt(MAX_QUANTITY_MICRO)).map(Number);
-const buildTextFields = (fieldNames) => mapKeys(fieldNames, () => optionalText);
+const buildTextFields = (fieldNames) => buildObject(fieldNames, () => optionalText);
 
 const usageArbitrary = fc.record({
   chemical: fc.record({

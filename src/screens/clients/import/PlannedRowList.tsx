@@ -10,7 +10,7 @@ import { EmptyCard } from '../../../components/states/EmptyState';
 import { StatStrip, StatTile } from '../../../components/StatTile';
 import { Text } from '../../../components/Text';
 import type { PlannedRow } from '../../../domain/clientImport/plan';
-import { mapKeys } from '../../../domain/collections';
+import { buildObject } from '../../../domain/collections';
 import { joinDetails } from '../../../i18n/joinDetails';
 import { useFormatter } from '../../../providers/RuntimeProvider';
 
@@ -72,7 +72,7 @@ export function PlannedRowList({
   const { formatNumber } = useFormatter();
   const [selection, setSelection] = useState<{ plan: PlannedRow[]; filter: RowFilter }>();
   const rowsByFilter = useMemo(
-    () => mapKeys(ROW_FILTERS, (filter) => plan.filter((row) => matchesFilter(row, filter))),
+    () => buildObject(ROW_FILTERS, (filter) => plan.filter((row) => matchesFilter(row, filter))),
     [plan],
   );
   const hasRows = (filter: RowFilter): boolean => rowsByFilter[filter].length > 0;

@@ -8,7 +8,7 @@ import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { RecordFallbackScreen } from '../../../components/states/QueryFallback';
 import { splitDateTime } from '../../../domain/dates';
-import { mapKeys } from '../../../domain/collections';
+import { buildObject } from '../../../domain/collections';
 import {
   OBSERVATION_FIELDS,
   siteRecordFormSchema,
@@ -35,7 +35,7 @@ function SiteRecordForm({ details: { job, observations } }: { details: JobDetail
     startTime: start.time,
     finishDate: finish.date,
     finishTime: finish.time,
-    ...mapKeys(OBSERVATION_FIELDS, (field) => observations?.[field] ?? ''),
+    ...buildObject(OBSERVATION_FIELDS, (field) => observations?.[field] ?? ''),
   });
   const {
     control,
