@@ -94,3 +94,14 @@ test('the client form saves every parsed client unchanged', () => {
     }),
   );
 });
+
+test.each([
+  ['a customer number column', 'Customer #,Customer,Phone\n1001,Ana Ruiz,555-0101'],
+  ['a full name beside a first name', 'Name,First Name\nAna Ruiz,Ana'],
+  [
+    'one phone in two formats',
+    'Name,Phone,Email,Address,Notes\nAna Ruiz,555-010-0142\nAna Ruiz,5550100142',
+  ],
+])('a file with %s gives one client named Ana Ruiz', (_description, text) => {
+  expect(parseClientCsv(text)).toMatchObject([{ name: 'Ana Ruiz' }]);
+});

@@ -69,3 +69,11 @@ test('a file without a header keeps every row, even one with a cell that reads M
   expect(table.headerRowNumber).toBeNull();
   expect(table.rows.map((row) => row.cells[0])).toEqual(['Ana', 'Bo']);
 });
+
+test('a row with a phone matches an existing client that has only its name and address', () => {
+  const existingClient = { ...ANA, phone: null, email: null };
+
+  expect(planRows(['Ana Ruiz,555-0199,,412 Alder Ln Austin'], [existingClient])).toMatchObject([
+    { status: 'duplicate' },
+  ]);
+});

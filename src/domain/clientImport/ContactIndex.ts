@@ -7,12 +7,14 @@ const COMPARED_DIGIT_COUNT = 8;
 export interface MatchKeys {
   contactKeys: string[];
   addressKey: string;
+  hasAddress: boolean;
 }
 
 export function buildMatchKeys({ name, phone, email, address }: Contact): MatchKeys {
   const nameKey = normalizeSearchText(name);
   const phoneDigits = extractDigits(phone ?? '').slice(-COMPARED_DIGIT_COUNT);
   return {
+    hasAddress: address !== null,
     contactKeys: [phoneDigits, email?.toLowerCase()]
       .filter(Boolean)
       .map((value) => `${nameKey}\ncontact\n${value}`),
@@ -22,12 +24,15 @@ export function buildMatchKeys({ name, phone, email, address }: Contact): MatchK
 
 /**
  * The duplicate rule, in constant time. A contact matches an entry with the same name and the same
- * phone or email. A contact that has neither matches an entry with the same name and address.
+ * phone or email. If either of the two has neither, the same name and address suffice.
  */
 export class ContactIndex<Entry> {
   private readonly entries = new Map<string, Entry>();
 
-  addEntry({ contactKeys, addressKey }: MatchKeys, entry: Entry): void {
+  private readonly addressOnlyEntries = new Map<string, Entry>();
+
+  addEntry({ contactKeys, addressKey, hasAddress }: MatchKeys, entry: Entry): void {
+    if (hasAddress && contactKeys.length === 0) this.addressOnlyEntries.set(addressKey, entry);
     for (const key of [...contactKeys, addressKey]) {
       if (!this.entries.has(key)) this.entries.set(key, entry);
     }
@@ -35,6 +40,7 @@ export class ContactIndex<Entry> {
 
   findEntry({ contactKeys, addressKey }: MatchKeys): Entry | undefined {
     const keys = contactKeys.length > 0 ? contactKeys : [addressKey];
-    return keys.map((key) => this.entries.get(key)).find((entry) => entry !== undefined);
+    const match = keys.map((key) => this.entries.get(key)).find((entry) => entry !== undefined);
+    return match ?? this.addressOnlyEntries.get(addressKey);
   }
 }

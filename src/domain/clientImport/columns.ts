@@ -57,8 +57,9 @@ function detectColumn(header: string, index: number): ImportColumn {
   for (const qualifier of ['', ...(key.match(NUMBERED_ADDRESS_PATTERN) ?? QUALIFIERS)]) {
     const alias = removeQualifier(key, qualifier);
     const match = ALIAS_MATCHES.get(alias) ?? ALIAS_MATCHES.get(alias.replace(/\d/g, ''));
-    // A qualified name, such as `Service Name`, is not the name of the client.
-    if (match && !(qualifier && isRoleOfField(match.role, 'name'))) {
+    // Neither `Service Name` nor `Customer #` is the name of the client.
+    const canBeName = qualifier === '' && !header.includes('#');
+    if (match && (canBeName || !isRoleOfField(match.role, 'name'))) {
       return { index, header, qualifier, ...match };
     }
   }

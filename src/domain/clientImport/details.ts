@@ -28,6 +28,11 @@ export function formatNoteLine(label: string | undefined, value: string): string
 
 /** `parts` are the first, middle and last name. */
 function joinName(parts: readonly string[], isLastNameLeading: boolean): string {
+  // Beside `First Name`, a `Name` column holds the family name in some files and the full name in others.
+  const fullName = parts.find(
+    (part) => part.includes(' ') && parts.every((other) => ` ${part} `.includes(` ${other} `)),
+  );
+  if (fullName) return fullName;
   const isCjk = parts.every((part) => CJK_NAME_PATTERN.test(part));
   return (isCjk || isLastNameLeading ? [...parts].reverse() : parts).join(isCjk ? '' : ' ');
 }

@@ -44,7 +44,10 @@ export function* groupRows(
   }
 
   function matchContent({ details }: ParsedRow, newGroup: RowGroup): RowGroup {
-    const content = JSON.stringify(details);
+    const content = JSON.stringify({
+      ...details,
+      phone: details.phone.map((phone) => extractDigits(phone) || phone),
+    });
     const group = groupsByContent.get(content) ?? newGroup;
     groupsByContent.set(content, group);
     return group;
