@@ -19,6 +19,23 @@ export function QueryFallback({ query }: { query: QueryStatus }): ReactElement {
   return query.isError ? <ErrorState onRetry={query.refetch} /> : <Skeleton />;
 }
 
+/** Stands in for a tab until it is known whether its list is empty. */
+export function TabFallbackScreen({
+  title,
+  query,
+}: {
+  title: string;
+  query: QueryStatus;
+}): ReactElement {
+  return (
+    <Screen title={title} isTab>
+      <ScrollBody>
+        <QueryFallback query={query} />
+      </ScrollBody>
+    </Screen>
+  );
+}
+
 /** Stands in for the screen of a record that is loading, failed to load or no longer exists. */
 export function RecordFallbackScreen({
   title,

@@ -12,6 +12,7 @@ import { ProgressSheet } from '../../components/overlays/ProgressSheet';
 import { ListHeader } from '../../components/PagedList';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
+import { TabFallbackScreen } from '../../components/states/QueryFallback';
 import { useClientList, useHasClients } from '../../hooks/clients';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDocumentShare } from '../../hooks/useDocumentShare';
@@ -65,9 +66,14 @@ export function ClientsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { progress, shareDocument } = useDocumentShare();
-  const isEmpty = useHasClients().data === false;
+  const hasClients = useHasClients();
   const openNewClient = (): void => navigation.navigate('NewClient');
   const openImport = (): void => navigation.navigate('ClientImport');
+
+  if (hasClients.data === undefined) {
+    return <TabFallbackScreen title={t('tabs.clients')} query={hasClients} />;
+  }
+  const isEmpty = !hasClients.data;
 
   return (
     <Screen

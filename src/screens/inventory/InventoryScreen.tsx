@@ -8,6 +8,7 @@ import { ListHeader } from '../../components/PagedList';
 import { Screen, ScrollBody } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { EmptyState, NoMatchState } from '../../components/states/EmptyState';
+import { TabFallbackScreen } from '../../components/states/QueryFallback';
 import { StatStrip, StatTile } from '../../components/StatTile';
 import { getStockLevel } from '../../domain/stock';
 import { useChemicalList, useHasChemicals, useInventoryValue } from '../../hooks/chemicals';
@@ -75,8 +76,13 @@ function ChemicalList(): ReactElement {
 export function InventoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isEmpty = useHasChemicals().data === false;
+  const hasChemicals = useHasChemicals();
   const openNewChemical = (): void => navigation.navigate('NewChemical');
+
+  if (hasChemicals.data === undefined) {
+    return <TabFallbackScreen title={t('tabs.inventory')} query={hasChemicals} />;
+  }
+  const isEmpty = !hasChemicals.data;
 
   return (
     <Screen title={t('tabs.inventory')} isTab>

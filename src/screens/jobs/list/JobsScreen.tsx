@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { PickerSheet } from '../../../components/overlays/PickerSheet';
 import { Screen, ScrollBody } from '../../../components/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { TabFallbackScreen } from '../../../components/states/QueryFallback';
 import { useHasJobs } from '../../../hooks/jobs';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useService } from '../../../hooks/useService';
@@ -93,5 +94,9 @@ function JobListScreen(): ReactElement {
 }
 
 export function JobsScreen(): ReactElement {
-  return useHasJobs().data === false ? <EmptyJobsScreen /> : <JobListScreen />;
+  const { t } = useTranslation();
+  const hasJobs = useHasJobs();
+  if (hasJobs.data === undefined)
+    return <TabFallbackScreen title={t('tabs.jobs')} query={hasJobs} />;
+  return hasJobs.data ? <JobListScreen /> : <EmptyJobsScreen />;
 }
