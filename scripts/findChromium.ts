@@ -10,7 +10,8 @@ export function findChromium(): string {
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath)
+  if (!executablePath) {
     throw new Error('Chromium is not on PATH; set CHROMIUM_PATH to its executable');
+  }
   return executablePath;
 }

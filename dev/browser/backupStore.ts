@@ -36,8 +36,9 @@ export function createBrowserBackupStore(isStorageFull: boolean, mode: string | 
 
   return {
     async createExport(fileName) {
-      if (isStorageFull)
+      if (isStorageFull) {
         throw new AppError('storageFull', `simulated full disk writing ${fileName}`);
+      }
       const file = createBlobFile();
       exportFiles.set(fileName, file);
       return file;

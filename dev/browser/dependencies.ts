@@ -37,8 +37,9 @@ export function createBrowserDependencies(): Dependencies {
     },
     notifier: {
       async notifyLowStock({ title, body }) {
-        if (parameters.get('notifications') !== 'denied')
+        if (parameters.get('notifications') !== 'denied') {
           console.info(`Notification: ${title}. ${body}`);
+        }
       },
     },
   };

@@ -20,8 +20,9 @@ export function createConnectionOpener(mode: string | null): () => Promise<SqlCo
     return {
       ...connection,
       async executeStatement(statement, parameters) {
-        if (!SCREEN_READ_PATTERN.test(statement))
+        if (!SCREEN_READ_PATTERN.test(statement)) {
           return connection.executeStatement(statement, parameters);
+        }
         if (mode === 'unreadable') throw new Error('simulated SQLITE_IOERR');
         return new Promise(() => undefined);
       },

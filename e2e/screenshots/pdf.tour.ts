@@ -23,8 +23,9 @@ for (const [sizeName, { photosPerKind, addedProductCount, findingsRepeatCount }]
     await openSampleApp();
     await app.openTab(t('tabs.settings'));
     await app.tapRow(t('settings.businessDetails'));
-    for (const [labelKey, text] of Object.entries(BUSINESS_DETAILS))
+    for (const [labelKey, text] of Object.entries(BUSINESS_DETAILS)) {
       await app.fillField(t(labelKey), text);
+    }
     await app.tap(t('common.save'));
     await app.openTab(t('tabs.jobs'));
     await app.tapRow(t('sample.clients.ana.name'));

@@ -54,8 +54,9 @@ export function renameLookup(
     const lookup = await getRow(db, LOOKUP_TABLES[kind], id);
     if (name === getLookupName(lookup, context.i18n.t)) return;
     const existing = await findLookupByName(context, db, kind, name);
-    if (existing && existing.id !== id)
+    if (existing && existing.id !== id) {
       throw new AppError('duplicateName', `${kind} "${name}" already exists`);
+    }
     await updateRow(db, LOOKUP_TABLES[kind], id, { name, builtInKey: null });
   });
 }
@@ -70,8 +71,9 @@ export function setLookupArchived(
 
 export function deleteLookup(context: ServiceContext, lookup: LookupReference): Promise<void> {
   return commitChange(context, async (db) => {
-    if (await isLookupInUse(db, lookup))
+    if (await isLookupInUse(db, lookup)) {
       throw new AppError('typeInUse', `${lookup.kind} ${lookup.id} is referenced`);
+    }
     await deleteRow(db, LOOKUP_TABLES[lookup.kind], lookup.id);
   });
 }

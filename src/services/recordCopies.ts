@@ -39,8 +39,9 @@ async function issueReportNumber(db: Db): Promise<number> {
 /** Takes the copies that `job` lacks. Those from an earlier completion stay as they are. */
 export async function takeRecordCopies(db: Db, job: Job): Promise<void> {
   for (const usage of await listJobUsages(db, job.id)) {
-    if (usage.productName === null)
+    if (usage.productName === null) {
       await updateRow(db, chemicalUsages, usage.id, copyProductDetails(usage.chemical));
+    }
   }
   if (await findJobRecord(db, job.id)) return;
 

@@ -34,8 +34,9 @@ test('check 10: Japanese and Dark relabel the tabs and invert the colors without
   await tap('Language');
   await tap('日本語', 'radio');
 
-  for (const tabName of ['作業', '顧客', '在庫', '集計', '設定'])
+  for (const tabName of ['作業', '顧客', '在庫', '集計', '設定']) {
     expect(await findControl(tabName)).toBeOnTheScreen();
+  }
   expect(screen.getByRole('heading', { name: '設定' })).toHaveStyle({ color: DARK_COLORS.text });
 });
 

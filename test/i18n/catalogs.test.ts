@@ -3,10 +3,11 @@ import { CATALOGS } from '../../src/i18n/catalogs';
 
 /** Returns `[key, sorted placeholders]` for each message under `node`. */
 function listPlaceholders(node, path = []) {
-  if (typeof node !== 'string')
+  if (typeof node !== 'string') {
     return Object.entries(node).flatMap(([name, child]) =>
       listPlaceholders(child, [...path, name]),
     );
+  }
   return node.trim() === '' ? [] : [[path.join('.'), (node.match(/{{.*?}}/g) ?? []).sort()]];
 }
 

@@ -40,8 +40,9 @@ test('listClients with hasOpenJobs omits clients whose jobs are all closed', asy
 test('listClients pages through equal names without a gap or repeat', async () => {
   const context = await createTestContext();
   const expectedIds = [];
-  for (let index = 0; index < PAGE_SIZE + 2; index++)
+  for (let index = 0; index < PAGE_SIZE + 2; index++) {
     expectedIds.push((await seedClient(context)).id);
+  }
 
   const firstPage = await readPage(context);
   const secondPage = await readPage(context, {}, firstPage.nextCursor);

@@ -28,8 +28,9 @@ const JOBS_BY_LOCATION = {
 let context;
 beforeEach(async () => {
   context = await createTestContext();
-  for (const [location, fields] of Object.entries(JOBS_BY_LOCATION))
+  for (const [location, fields] of Object.entries(JOBS_BY_LOCATION)) {
     await seedJob(context, { location, ...fields });
+  }
 });
 
 function readJobs(filter = {}) {

@@ -62,8 +62,9 @@ test.each(['pending', 'in_progress', 'cancelled'])(
 
 test('topClients ranks the ten clients with the most revenue', async () => {
   const context = await createTestContext();
-  for (let priceMinor = 1; priceMinor <= 12; priceMinor++)
+  for (let priceMinor = 1; priceMinor <= 12; priceMinor++) {
     await seedJob(context, { completedDate: '2027-03-01', priceMinor });
+  }
 
   const { topClients } = await readReport(context, '2027');
 

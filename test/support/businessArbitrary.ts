@@ -47,8 +47,9 @@ export async function createContextWithBusiness({ jobs, expenses }) {
       startedAt: fields.status === 'in_progress' ? `${workDate}T09:00` : null,
       completedDate: fields.status === 'completed' ? workDate : null,
     });
-    for (const [index, quantity] of quantities.entries())
+    for (const [index, quantity] of quantities.entries()) {
       await seedUsage(context, job, chemicals[index], quantity / 10);
+    }
     if (paymentDate) await seedPayment(context, job, Math.floor(job.priceMinor / 2), paymentDate);
   }
   for (const expense of expenses) await seedExpense(context, expense);

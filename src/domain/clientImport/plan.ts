@@ -42,8 +42,9 @@ function planGroup(
 
   function getOutcome(row: ParsedRow): RowOutcome {
     if (row.fault) return { status: 'faulty', reason: row.fault };
-    if (notes && notes.length > MAX_NOTES_LENGTH)
+    if (notes && notes.length > MAX_NOTES_LENGTH) {
       return { status: 'faulty', reason: 'notesTooLong' };
+    }
     if (isExisting) return { status: 'duplicate', reason: 'existingClient' };
     if (row !== firstRow) return { status: 'duplicate', reason: 'earlierRow' };
     return { status: 'new', reason: findWarning(details) };

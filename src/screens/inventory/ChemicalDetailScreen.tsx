@@ -67,8 +67,9 @@ function ChemicalMenu({ chemical }: { chemical: ChemicalDetails }): ReactElement
         title: t('common.deleteNamed', { name }),
         message: t('common.cannotUndo'),
       }))
-    )
+    ) {
       return;
+    }
     navigation.goBack();
     await runDeleteChemical(id);
   }

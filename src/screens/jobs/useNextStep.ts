@@ -56,9 +56,11 @@ export function useNextStep(job: Pick<Job, 'id' | 'status' | 'scheduledDate'>): 
     context.haptics.playSuccess();
   }
 
-  if (job.status === 'pending')
+  if (job.status === 'pending') {
     return { icon: 'play-circle-outline', label: t('jobs.start'), onPress: handleStart };
-  if (job.status === 'in_progress')
+  }
+  if (job.status === 'in_progress') {
     return { icon: 'checkmark-circle-outline', label: t('jobs.complete'), onPress: handleComplete };
+  }
   return null;
 }

@@ -42,8 +42,11 @@ export function ExpenseSheet({
   }
 
   async function confirmDelete(expenseId: string): Promise<void> {
-    if (!(await askToDelete({ title: t('expenses.deleteTitle'), message: t('common.cannotUndo') })))
+    if (
+      !(await askToDelete({ title: t('expenses.deleteTitle'), message: t('common.cannotUndo') }))
+    ) {
       return;
+    }
     await runDeleteExpense(expenseId);
     onClose();
   }

@@ -46,8 +46,9 @@ function EditLookupSheet({
         title: t('common.deleteNamed', { name: lookup.name }),
         message: t('common.cannotUndo'),
       }))
-    )
+    ) {
       return;
+    }
     await runDeleteLookup(lookup);
     onClose();
   }

@@ -42,8 +42,9 @@ export function SampleDataRows(): ReactElement {
         confirmLabel: t('sample.remove'),
         isDestructive: true,
       }))
-    )
+    ) {
       return;
+    }
     await runRemoveSampleData();
     showSnackbar(t('sample.removed'));
   }

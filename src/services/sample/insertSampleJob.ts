@@ -73,12 +73,13 @@ async function completeSampleJob(scope: SampleScope, sample: SampleJob, job: Job
   const context = backdateContext(scope, sample.day, sample.time, VISIT_DURATION_MINUTES);
   const amountMinor = scope.toMinor(sample.paid ?? sample.price);
   await applyCompletion(context, scope.db, job.id);
-  if (amountMinor > 0)
+  if (amountMinor > 0) {
     await insertPayment(context, scope.db, job.id, {
       amountMinor,
       date: job.scheduledDate,
       method: 'card',
     });
+  }
   if (sample.isSigned) await insertSignedReport(scope, context, job.id);
 }
 
@@ -103,10 +104,12 @@ export async function insertSampleJob(
     isSample: true,
   });
 
-  if (repeatMonths)
+  if (repeatMonths) {
     await startSeries(context, db, job, { intervalCount: repeatMonths, intervalUnit: 'month' });
+  }
   if (status === 'cancelled') await updateRow(db, jobs, job.id, { status });
-  if (status === 'in_progress' || status === 'completed')
+  if (status === 'in_progress' || status === 'completed') {
     await startSampleJob(scope, sample, job, chemicalIds);
+  }
   if (status === 'completed') await completeSampleJob(scope, sample, job);
 }

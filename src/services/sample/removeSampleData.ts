@@ -12,8 +12,9 @@ export async function removeSampleData(context: ServiceContext): Promise<void> {
   const photos: JobPhoto[] = [];
   await context.database.runTransaction(async (db) => {
     await deleteSampleUsagesBeforeCount(db);
-    for (const job of await listSampleJobs(db))
+    for (const job of await listSampleJobs(db)) {
       photos.push(...(await deleteJobWithDependents(context, db, job)));
+    }
     await deleteRemainingSampleRows(db);
   });
   await deletePhotoFiles(context, photos);

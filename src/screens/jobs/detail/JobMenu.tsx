@@ -71,10 +71,11 @@ export function JobMenu({
 
   async function confirmDelete(): Promise<void> {
     const paragraphs: string[] = [t('jobs.deleteMessage')];
-    if (payments.length > 0)
+    if (payments.length > 0) {
       paragraphs.push(
         t('jobs.deletePayments', { count: payments.length, amount: formatMoney(job.paidMinor) }),
       );
+    }
     const choice = await askSeriesChoice(
       { title: t('jobs.deleteTitle'), message: paragraphs.join('\n\n') },
       t('common.delete'),

@@ -70,8 +70,9 @@ function CompletedDateRow({ job }: { job: Job }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   async function saveDate(date: LocalDate): Promise<void> {
-    if (date !== job.completedDate && (await confirmSignedChange()))
+    if (date !== job.completedDate && (await confirmSignedChange())) {
       await runSetCompletedDate(job.id, date);
+    }
   }
 
   return (

@@ -20,14 +20,16 @@ export function NextStepButton({
   const runReopenJob = useService(reopenJob);
 
   function getClosedJobStep(): JobStep {
-    if (job.status === 'cancelled')
+    if (job.status === 'cancelled') {
       return {
         icon: 'refresh-outline',
         label: t('jobs.reopen'),
         onPress: () => runReopenJob(job.id),
       };
-    if (getBalanceMinor(job) > 0)
+    }
+    if (getBalanceMinor(job) > 0) {
       return { icon: 'cash-outline', label: t('payments.record'), onPress: onRecordPayment };
+    }
     return {
       icon: 'document-text-outline',
       label: t('serviceReport.open'),

@@ -113,8 +113,9 @@ export function ClientField({ form }: { form: SchemaForm<JobFormValues, JobInput
     field.onChange(client.id);
     // A location that the user typed stays. One that came from the previous client does not.
     const location = form.getValues('location').trim();
-    if (location === '' || location === currentClient?.address)
+    if (location === '' || location === currentClient?.address) {
       form.setValue('location', client.address ?? '');
+    }
   }
 
   return (

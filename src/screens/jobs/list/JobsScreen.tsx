@@ -96,7 +96,8 @@ function JobListScreen(): ReactElement {
 export function JobsScreen(): ReactElement {
   const { t } = useTranslation();
   const hasJobs = useHasJobs();
-  if (hasJobs.data === undefined)
+  if (hasJobs.data === undefined) {
     return <TabFallbackScreen title={t('tabs.jobs')} query={hasJobs} />;
+  }
   return hasJobs.data ? <JobListScreen /> : <EmptyJobsScreen />;
 }

@@ -38,8 +38,9 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   }
 
   async function confirmDelete(): Promise<void> {
-    if (!(await askToDelete({ title: t('photos.deleteTitle'), message: t('common.cannotUndo') })))
+    if (!(await askToDelete({ title: t('photos.deleteTitle'), message: t('common.cannotUndo') }))) {
       return;
+    }
     if (!(await confirmSignedChange())) return;
     if (photos.length === 1) navigation.goBack();
     else showNeighbor(1);

@@ -57,8 +57,9 @@ export function ZoomableView({
       if (scale.get() > 1) offsetY.set(offsetY.get() + event.changeY);
     })
     .onEnd(({ translationX }) => {
-      if (scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE)
+      if (scale.get() === 1 && Math.abs(translationX) > SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+      }
       settleOffsets(scale.get());
     });
 

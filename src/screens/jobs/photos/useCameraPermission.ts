@@ -18,8 +18,9 @@ export function useCameraPermission(): CameraPermissionState {
     // Android caches `blocked` until the next request, so every mount requests.
     camera.requestPermission().then(setPermission, () => setPermission('denied'));
     const subscription = AppState.addEventListener('change', async (state) => {
-      if (state === 'active' && (await camera.getPermission()) === 'granted')
+      if (state === 'active' && (await camera.getPermission()) === 'granted') {
         setPermission('granted');
+      }
     });
     return () => subscription.remove();
   }, [camera]);

@@ -132,7 +132,8 @@ function ServiceReport({
 export function ServiceReportScreen({ route }: ScreenProps<'ServiceReport'>): ReactElement {
   const { t } = useTranslation();
   const query = useJobDetails(route.params.jobId);
-  if (!query.data?.record)
+  if (!query.data?.record) {
     return <RecordFallbackScreen title={t('serviceReport.title')} query={query} />;
+  }
   return <ServiceReport details={query.data} record={query.data.record} />;
 }
