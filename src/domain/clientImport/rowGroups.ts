@@ -1,5 +1,6 @@
 // Parses each row, and groups the rows that describe one client.
 import { MAX_LINE_LENGTH } from '../fieldSchemas';
+import { extractDigits } from '../search';
 import { isExportLayout } from './columns';
 import { buildMatchKeys, ContactIndex, type MatchKeys } from './ContactIndex';
 import { createDetailsReader, type ClientDetails } from './details';
