@@ -151,6 +151,7 @@ CREATE TABLE `jobs` (
 --> statement-breakpoint
 CREATE INDEX `jobsBySchedule` ON `jobs` (`sortKey`,`status`,`clientId`,`searchText`);--> statement-breakpoint
 CREATE INDEX `jobsByStatus` ON `jobs` (`status`,`sortKey`,`clientId`,`searchText`);--> statement-breakpoint
+CREATE INDEX `jobsByLocation` ON `jobs` (`searchText`);--> statement-breakpoint
 CREATE INDEX `jobsByClient` ON `jobs` (`clientId`,`sortKey`);--> statement-breakpoint
 CREATE INDEX `jobsByCompletion` ON `jobs` (`completedDate`,`priceMinor`,`clientId`,`pestTypeId`,`serviceTypeId`,`id`);--> statement-breakpoint
 CREATE INDEX `jobsUnpaid` ON `jobs` (`status`,`sortKey`,`clientId`,`completedDate`,`priceMinor`,`paidMinor`) WHERE paidMinor < priceMinor;--> statement-breakpoint

@@ -9,7 +9,6 @@ import {
   lt,
   ne,
   notInArray,
-  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -24,6 +23,7 @@ import {
   isScheduledIn,
   sumOrZero,
 } from './expressions';
+import { buildSearchCondition } from './jobSearch';
 import { buildPage, PAGE_SIZE, type Page } from './paging';
 import { clients, jobs, type Job } from './schema';
 
@@ -87,14 +87,10 @@ function listSections({ today, date, sort }: JobFilter): JobSection[] {
   ];
 }
 
-function matchesQuery(db: Db, query: string): SQL | undefined {
-  const matchesName = containsText(clients.searchName, query);
-  if (!matchesName) return undefined;
-  const matchingClientIds = db.select({ id: clients.id }).from(clients).where(matchesName);
-  return or(containsText(jobs.searchText, query), inArray(jobs.clientId, matchingClientIds));
-}
-
-function matchesFilter(db: Db, { today, query, status, tile }: JobFilter): SQL | undefined {
+async function buildFilterCondition(
+  db: Db,
+  { today, query, status, tile }: JobFilter,
+): Promise<SQL | undefined> {
   const tileConditions = {
     doneToday: eq(jobs.completedDate, today),
     overdue: isJobOverdue(today),
@@ -103,7 +99,7 @@ function matchesFilter(db: Db, { today, query, status, tile }: JobFilter): SQL |
   return and(
     status ? eq(jobs.status, status) : undefined,
     tile ? tileConditions[tile] : undefined,
-    matchesQuery(db, query),
+    await buildSearchCondition(db, query),
   );
 }
 
@@ -113,6 +109,7 @@ export async function listJobs(
   filter: JobFilter,
   cursor: JobCursor | null,
 ): Promise<Page<JobSummary, JobCursor>> {
+  const matchesFilter = await buildFilterCondition(db, filter);
   const sections = listSections(filter);
   const startIndex = cursor ? sections.findIndex(({ name }) => name === cursor.section) : 0;
   const items: JobSummary[] = [];
@@ -126,7 +123,7 @@ export async function listJobs(
     const pageRowIds = db
       .select({ rowId: sql`rowid` })
       .from(jobs)
-      .where(and(isBeyondCursor, matchesFilter(db, filter), condition))
+      .where(and(isBeyondCursor, matchesFilter, condition))
       .orderBy(order)
       .limit(PAGE_SIZE - items.length);
     const rows = await db
@@ -143,13 +140,14 @@ export async function listJobs(
 
 /** Totals the listed jobs of the picked day, or of today. A cancelled job adds no money. */
 export async function getDayTotals(db: Db, filter: JobFilter): Promise<DayTotals> {
+  const matchesFilter = await buildFilterCondition(db, filter);
   const totals = await db
     .select({
       jobCount: count(),
       priceMinor: sumOrZero(sql`iif(${jobs.status} = 'cancelled', 0, ${jobs.priceMinor})`),
     })
     .from(jobs)
-    .where(and(isScheduledIn(filter.date ?? filter.today), matchesFilter(db, filter)))
+    .where(and(isScheduledIn(filter.date ?? filter.today), matchesFilter))
     .get();
   return totals ?? { jobCount: 0, priceMinor: 0 };
 }

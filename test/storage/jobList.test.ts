@@ -1,6 +1,8 @@
 import { addToDate } from '../../src/domain/dates';
 import { countJobsByDay, getDayTotals, JOB_SORTS, listJobs } from '../../src/storage/jobList';
 import { getJobTiles } from '../../src/storage/jobTiles';
+import { insertRows } from '../../src/storage/rows';
+import { jobs } from '../../src/storage/schema';
 import { TEST_TODAY } from '../fakes/FakeClock';
 import { createTestContext } from '../support/createTestContext';
 import { readAllPages } from '../support/readAllPages';
@@ -115,4 +117,12 @@ test('countJobsByDay marks the days of the month that have a job that is not can
     { date: '2027-03-15', jobCount: 2 },
     { date: '2027-03-16', jobCount: 1 },
   ]);
+});
+
+test('a query with hundreds of matches lists every one of them', async () => {
+  const job = await seedJob(context, { location: 'Warehouse' });
+  const copies = Array.from({ length: 600 }, () => ({ ...job, id: context.createId() }));
+  await context.database.runTransaction((db) => insertRows(db, jobs, copies));
+
+  expect(await readJobs({ query: 'wareh' })).toHaveLength(601);
 });

@@ -78,6 +78,7 @@ export const jobs = sqliteTable(
     check('jobOccurrence', sql`(${table.seriesId} is null) = (${table.occurrenceIndex} is null)`),
     index('jobsBySchedule').on(table.sortKey, table.status, table.clientId, table.searchText),
     index('jobsByStatus').on(table.status, table.sortKey, table.clientId, table.searchText),
+    index('jobsByLocation').on(table.searchText),
     index('jobsByClient').on(table.clientId, table.sortKey),
     index('jobsByCompletion').on(
       table.completedDate,
