@@ -16,7 +16,6 @@ import type { LocalDate, YearMonth } from '../domain/dates';
 import { OPEN_JOB_STATUSES, type JobStatus } from '../domain/enums';
 import type { Db } from './database';
 import {
-  containsText,
   isJobOverdue,
   isJobUnpaid,
   isScheduledAfter,
@@ -96,8 +95,10 @@ async function buildFilterCondition(
     overdue: isJobOverdue(today),
     unpaid: isJobUnpaid,
   };
+  // The unary plus keeps SQLite on a search's few matches instead of the status index.
+  const statusColumn = query ? sql`+${jobs.status}` : sql`${jobs.status}`;
   return and(
-    status ? eq(jobs.status, status) : undefined,
+    status ? eq(statusColumn, status) : undefined,
     tile ? tileConditions[tile] : undefined,
     await buildSearchCondition(db, query),
   );
