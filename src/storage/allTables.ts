@@ -1,5 +1,5 @@
 // Whole-database reads and writes. The tables come from the schema module, so none is left out.
-import { getTableName, is, sql } from 'drizzle-orm';
+import { getTableName, is } from 'drizzle-orm';
 import { getTableConfig, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Db } from './database';
 import { INSERT_BATCH_SIZE, insertRows } from './rows';
@@ -26,19 +26,6 @@ export const TABLE_NAMES: readonly TableName[] = [
 
 export function getTable(name: TableName): SQLiteTable {
   return schema[name];
-}
-
-/** Lists rows in insertion order, on which some screens and the service report depend. */
-export async function readAllTables(db: Db, onTableRead?: ProgressListener): Promise<TableRows> {
-  const tables: Partial<Record<TableName, unknown[]>> = {};
-  for (const [index, name] of TABLE_NAMES.entries()) {
-    tables[name] = await db
-      .select()
-      .from(getTable(name))
-      .orderBy(sql`rowid`);
-    await onTableRead?.((index + 1) / TABLE_NAMES.length);
-  }
-  return tables as TableRows;
 }
 
 export async function replaceAllTables(

@@ -10,3 +10,7 @@ export async function listJobPhotos(db: Db, jobId: string): Promise<JobPhoto[]> 
     .where(eq(jobPhotos.jobId, jobId))
     .orderBy(desc(jobPhotos.kind), jobPhotos.takenAt);
 }
+
+export async function listAllPhotos(db: Db): Promise<JobPhoto[]> {
+  return db.select().from(jobPhotos);
+}

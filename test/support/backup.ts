@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import JSZip from 'jszip';
 import { sharePart } from '../../src/services/backup/deliverPart';
 import { inspectBackup } from '../../src/services/backup/inspectBackup';
@@ -7,7 +8,7 @@ import { restoreBackup } from '../../src/services/backup/restoreBackup';
 import { writePart } from '../../src/services/backup/writePart';
 import { addPhoto } from '../../src/services/photos';
 import { generateSampleData } from '../../src/services/sample/generateSampleData';
-import { readAllTables } from '../../src/storage/allTables';
+import { getTable, TABLE_NAMES } from '../../src/storage/allTables';
 import type { NamedBytes } from '../fakes/FakeBackupStore';
 import { createTask } from './createTask';
 import { createTestContext, type TestContext } from './createTestContext';
@@ -57,6 +58,17 @@ export async function inspectFiles(context: TestContext, files: NamedBytes[], ta
 
 export async function restoreFiles(context: TestContext, files: NamedBytes[], task = createTask()) {
   await restoreBackup(context, await inspectFiles(context, files, task), task);
+}
+
+export async function readAllTables(db) {
+  const tables = {};
+  for (const name of TABLE_NAMES) {
+    tables[name] = await db
+      .select()
+      .from(getTable(name))
+      .orderBy(sql`rowid`);
+  }
+  return tables;
 }
 
 /** Returns every row and photo file. A file outside the current directory keeps its full path. */

@@ -2,12 +2,10 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { buildClientSearchColumns } from '../../domain/client';
-import { buildObject } from '../../domain/collections';
 import { buildJobSearchText } from '../../domain/job';
 import { normalizeSearchText } from '../../domain/search';
 import {
   getTable,
-  TABLE_NAMES,
   type NewTableRows,
   type TableName,
   type TableRows,
@@ -33,14 +31,6 @@ export function listBackupColumns(tableName: TableName): SQLiteColumn[] {
   return Object.values<SQLiteColumn>(getTableColumns(getTable(tableName))).filter(
     (column) => !DERIVED_COLUMNS.some((name) => name === column.name),
   );
-}
-
-export function omitDerivedColumns(tables: TableRows): Record<TableName, unknown[]> {
-  return buildObject(TABLE_NAMES, (tableName) => {
-    const columnNames = listBackupColumns(tableName).map((column) => column.name);
-    const rows: Record<string, unknown>[] = tables[tableName];
-    return rows.map((row) => buildObject(columnNames, (name) => row[name]));
-  });
 }
 
 export function addDerivedColumns(

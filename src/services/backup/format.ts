@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import { z } from 'zod';
 import { SCHEMA_VERSION } from '../../storage/openDatabase';
 import { BackupError } from './errors';
+import { concatBytes } from './zip/concatBytes';
 
 export const DATA_ENTRY_NAME = 'data.json';
 export const PART_ENTRY_NAME = 'part.json';
@@ -47,7 +48,21 @@ export function buildPhotoEntryName(filePath: string): string {
   return `photos/${filePath}`;
 }
 
-export function encodeDocument(document: DataDocument | PartDocument): Uint8Array {
+/** `tableChunks` is the result of `encodeTables`. It becomes the last member of the document. */
+export function encodeDataDocument(
+  fields: Omit<DataDocument, 'tables'>,
+  tableChunks: readonly Uint8Array[],
+): Uint8Array {
+  const encoder = new TextEncoder();
+  const unclosedJson = JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...fields }).slice(0, -1);
+  return concatBytes([
+    encoder.encode(`${unclosedJson},"tables":`),
+    ...tableChunks,
+    encoder.encode('}'),
+  ]);
+}
+
+export function encodePartDocument(document: PartDocument): Uint8Array {
   return new TextEncoder().encode(JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...document }));
 }
 

@@ -1,11 +1,11 @@
 import { buildPhotoPath } from '../../domain/photoPath';
-import { readAllTables } from '../../storage/allTables';
+import { listAllPhotos } from '../../storage/photos';
 import type { JobPhoto } from '../../storage/schema';
 import { getSettings } from '../../storage/settings';
 import { getTimestamp, type ServiceContext } from '../context';
-import { omitDerivedColumns } from './backupTables';
+import { encodeTables } from './encodeTables';
 import { BackupError } from './errors';
-import { buildBaseName, encodeDocument } from './format';
+import { buildBaseName, encodeDataDocument, encodePartDocument } from './format';
 import {
   buildPartPlan,
   EXPORT_LIMITS,
@@ -50,32 +50,32 @@ export function planExport(
   limits: ExportLimits = EXPORT_LIMITS,
 ): Promise<ExportPlan> {
   return runTask(context, task, async (reportProgress) => {
-    const { exportedAt, photoDirectory, tables } = await context.database.runTransaction(
-      async (db) => ({
+    const { exportedAt, photoDirectory, photoRows, tableChunks } =
+      await context.database.runTransaction(async (db) => ({
         exportedAt: getTimestamp(context),
         photoDirectory: (await getSettings(db)).photoDirectory,
-        tables: await readAllTables(db, (fraction) =>
-          reportProgress({ step: 'reading', fraction }),
-        ),
-      }),
-    );
+        photoRows: await listAllPhotos(db),
+        tableChunks: await encodeTables(db, reportProgress),
+      }));
     const { photos, missingPhotos } = await measurePhotos(
       context,
       photoDirectory,
-      tables.jobPhotos,
+      photoRows,
       reportProgress,
     );
     const [firstGroup, ...laterGroups] = splitPhotos(photos, limits);
 
     const baseName = buildBaseName(exportedAt);
     const identity = { backupId: context.createId(), baseName };
-    const data = encodeDocument({
-      ...identity,
-      exportedAt,
-      partCount: laterGroups.length + 1,
-      missingPhotos,
-      tables: omitDerivedColumns(tables),
-    });
+    const data = encodeDataDocument(
+      {
+        ...identity,
+        exportedAt,
+        partCount: laterGroups.length + 1,
+        missingPhotos,
+      },
+      tableChunks,
+    );
     if (data.length > limits.maxDataBytes) {
       throw new BackupError(
         'tooManyRecords',
@@ -88,7 +88,7 @@ export function planExport(
       return buildPartPlan(
         baseName,
         partNumber,
-        encodeDocument({ ...identity, partNumber }),
+        encodePartDocument({ ...identity, partNumber }),
         group,
       );
     });
