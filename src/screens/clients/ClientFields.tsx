@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmailField, PhoneField } from '../../components/form/ContactFields';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm, type SchemaForm } from '../../components/form/useSchemaForm';
 import { clientFormSchema, type ClientFormValues, type ClientInput } from '../../domain/client';
@@ -25,15 +26,8 @@ export function ClientFields({ form: { control } }: { form: ClientForm }): React
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField control={control} name="phone" label={t('contact.phone')} inputMode="tel" />
-      <TextField
-        control={control}
-        name="email"
-        label={t('contact.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <PhoneField control={control} name="phone" />
+      <EmailField control={control} name="email" />
       <TextField
         control={control}
         name="address"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { EmailField, PhoneField } from '../../components/form/ContactFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
@@ -49,20 +50,8 @@ export function BusinessDetailsScreen({
           label={t('contact.address')}
           autoCapitalize="words"
         />
-        <TextField
-          control={control}
-          name="businessPhone"
-          label={t('contact.phone')}
-          inputMode="tel"
-        />
-        <TextField
-          control={control}
-          name="businessEmail"
-          label={t('contact.email')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <PhoneField control={control} name="businessPhone" />
+        <EmailField control={control} name="businessEmail" />
         <TextField
           control={control}
           name="businessLicense"
