@@ -20,7 +20,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const styles = StyleSheet.create({
-  base: { flexShrink: 1 },
+  base: { flexShrink: 1, minWidth: 0 },
   grow: { flex: 1 },
   numeric: { fontVariant: ['tabular-nums'], flexShrink: 0, maxWidth: '100%' },
 });

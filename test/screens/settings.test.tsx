@@ -100,6 +100,6 @@ test('the confirmation for removing sample data says what is kept', async () => 
   await openSetting(context, 'Remove sample data');
 
   expect(
-    await screen.findByText(/Clients: 7 .* 1 sample client or chemical is kept/),
+    await screen.findByText(/1 sample client or chemical is kept.*Clients: 7/),
   ).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '../../theme/metrics';
 import { Touchable } from '../controls/Touchable';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
@@ -40,7 +41,12 @@ export function PickerField({
         onPress={() => setIsOpen(true)}
       >
         <FieldBox $highlight={error && 'error'}>
-          <Text color={valueText ? 'text' : 'textMuted'} numberOfLines={2} grow>
+          <Text
+            color={valueText ? 'text' : 'textMuted'}
+            numberOfLines={2}
+            grow
+            style={{ paddingVertical: SPACING.xs }}
+          >
             {text}
           </Text>
           <Icon name={icon} size={18} />

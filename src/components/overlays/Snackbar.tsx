@@ -10,7 +10,7 @@ const DURATION_MS = 4000;
 const styles = StyleSheet.create({
   // The offset clears the tab bar with its floating button, and a screen's footer.
   wrapper: { bottom: 136 },
-  snackbar: { marginHorizontal: SPACING.lg, borderRadius: RADIUS.card },
+  snackbar: { marginHorizontal: SPACING.xl + SPACING.lg, borderRadius: RADIUS.sheet },
 });
 
 /** A passing confirmation. Taps go through it to the controls beneath. */
@@ -33,7 +33,7 @@ export function Snackbar({
         wrapperStyle={styles.wrapper}
         style={[styles.snackbar, { backgroundColor: colors.text }]}
       >
-        <Text variant="label" color="background">
+        <Text variant="label" color="background" align="center">
           {message}
         </Text>
       </PaperSnackbar>

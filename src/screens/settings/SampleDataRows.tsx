@@ -27,9 +27,9 @@ export function SampleDataRows(): ReactElement {
     const lines = deleted
       .filter(({ rowCount }) => rowCount > 0)
       .map(({ kind, rowCount }) => t(`sample.counts.${kind}`, { rowCount }));
-    const ending =
+    const ownRecordsNote =
       keptCount > 0 ? t('sample.kept', { count: keptCount }) : t('sample.ownRecordsStay');
-    return [t('sample.removeMessage'), lines.join('\n'), ending].join('\n\n');
+    return [t('sample.removeMessage'), ownRecordsNote, lines.join('\n')].join('\n\n');
   }
 
   async function confirmRemove(): Promise<void> {
