@@ -81,12 +81,22 @@ test('swiping a card reveals a button that starts the job', async ({ app }) => {
 
 test('the second tap of a double tap does not press the button that appears next', async ({
   app,
+  page,
 }) => {
+  await page.clock.install();
   await app.open();
   await app.tap('Generate sample data');
   await app.tapRow('Northside Storage');
 
-  await app.getControl('Start').dblclick({ delay: 70 });
+  await app.getControl('Start').hover();
+  // With the clock paused, the interval between the taps does not depend on the machine's speed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await app.tap('Start');
+  while (!(await app.getControl('Complete').isVisible())) await page.clock.runFor(0);
+  await page.clock.runFor(200);
+  await app.getControl('Complete').click({ force: true });
+  await page.clock.resume();
 
   await app.tap('Back');
   await expect(app.getControl(matchPrefix('Northside Storage'))).toContainText('In Progress');

@@ -17,7 +17,7 @@ export default defineConfig({
     ...Object.entries({ 'fr-FR': 'EUR', 'hi-IN': 'INR', 'ja-JP': 'JPY', 'vi-VN': 'VND' }).map(
       ([locale, currency]) => ({
         name: `${locale.slice(0, 2)}-320`,
-        testIgnore: 'states.tour.ts',
+        testIgnore: ['dialogs.tour.ts', 'states.tour.ts'],
         use: { locale, currency, viewport: NARROW_VIEWPORT },
       }),
     ),
